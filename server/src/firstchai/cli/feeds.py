@@ -1,0 +1,3 @@
+import typer
+
+commands = typer.Typer(help="Inspect feed files.", no_args_is_help=True)

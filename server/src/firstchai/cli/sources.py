@@ -1,0 +1,3 @@
+import typer
+
+commands = typer.Typer(help="Check the configured sources.", no_args_is_help=True)

@@ -1,0 +1,14 @@
+"""PostgreSQL advisory locks, which the server releases when their holder dies."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import Engine, func, select
+
+
+@contextmanager
+def try_advisory_lock(engine: Engine, name: str) -> Iterator[bool]:
+    """Yield whether the lock was acquired, without waiting, and hold it until the block ends."""
+    with engine.begin() as connection:
+        lock_key = func.hashtextextended(name, 0)
+        yield connection.execute(select(func.pg_try_advisory_xact_lock(lock_key))).scalar_one()

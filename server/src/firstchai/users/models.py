@@ -1,0 +1,20 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from firstchai.database.base import Model
+
+UserKey = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+
+
+class User(Model):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    """The public id. The device id is a secret, so only its hash is stored."""
+    device_id_hash: Mapped[bytes] = mapped_column(unique=True)
+    nickname: Mapped[str]
+    created_at: Mapped[datetime]
