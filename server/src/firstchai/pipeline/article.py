@@ -2,6 +2,14 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from enum import StrEnum
+
+from firstchai.editions.enums import SectionId
+
+
+class Region(StrEnum):
+    INDIA = "india"
+    WORLD = "world"
 
 
 @dataclass(frozen=True)
@@ -11,6 +19,10 @@ class Article:
     text: str
     source_name: str
     published_at: datetime
+    section_hint: SectionId | None = None
+    """The section that the catalogue gives the article's feed."""
+    region_hint: Region = Region.INDIA
+    """The region that the catalogue gives the article's feed."""
 
 
 @dataclass(frozen=True)
