@@ -20,5 +20,9 @@ class PushRegistration(Model):
     platform: Mapped[PushPlatform]
     reminder_time: Mapped[time]
     """In IST."""
+    reminder_set_at: Mapped[datetime]
+    """When reminder_time took its value. A reminder that was already past then is not sent."""
     evening_teaser: Mapped[bool]
-    updated_at: Mapped[datetime]
+    teaser_set_at: Mapped[datetime]
+    disabled_at: Mapped[datetime | None]
+    """When the push service rejected the token as invalid."""
