@@ -1,0 +1,121 @@
+"""Parses the bytes of an RSS or Atom feed into plain-text items."""
+
+import html
+import re
+from dataclasses import dataclass
+from datetime import datetime, tzinfo
+from io import BytesIO
+
+import feedparser
+from feedparser.encodings import convert_to_utf8
+from lxml import etree
+
+from firstchai.clock import IST
+from firstchai.pipeline.download import MAX_DOWNLOAD_BYTES
+from firstchai.pipeline.feeds.dates import parse_item_date
+from firstchai.pipeline.feeds.document import FeedFormatError, parse_document
+from firstchai.pipeline.feeds.plain_text import convert_html_to_text, normalise_line
+from firstchai.pipeline.feeds.urls import resolve_http_url
+
+WORDPRESS_FOOTER_PATTERN = re.compile(r"(^|\n)The post .{1,300} appeared first on .*$")
+
+
+@dataclass(frozen=True)
+class TranscriptLink:
+    url: str
+    media_type: str
+
+
+@dataclass(frozen=True)
+class FeedItem:
+    title: str
+    url: str
+    published_at: datetime | None
+    text: str
+    """The full content if the feed has it, else the excerpt, with one line for each paragraph."""
+    author: str | None = None
+    transcript_links: tuple[TranscriptLink, ...] = ()
+
+
+def parse_feed(content: bytes, *, timezone: tzinfo = IST, feed_url: str = "") -> list[FeedItem]:
+    """Return the items that have a title and an http(s) link, or raise FeedFormatError.
+
+    timezone applies to dates that state none, and feed_url to relative links.
+    """
+    if len(content) > MAX_DOWNLOAD_BYTES:
+        raise FeedFormatError(f"the feed is larger than {MAX_DOWNLOAD_BYTES} bytes")
+    try:
+        # Converted first, so that another encoding cannot hide anything from parse_document.
+        content = convert_to_utf8({}, content.lstrip(), {})
+        root = parse_document(content)
+        # feedparser would take this element, an image caption, for the item's text.
+        content = content.replace(b"media:description", b"media:caption")
+        # Given bytes rather than a stream, feedparser first tries to open them as a file path.
+        feed = feedparser.parse(BytesIO(content), sanitize_html=False, resolve_relative_uris=False)
+    except FeedFormatError:
+        raise
+    except Exception as error:
+        # feedparser's lenient mode raises assorted built-in errors on malformed input.
+        raise FeedFormatError(f"the feed is malformed: {error}") from error
+
+    base_url = feed_url or feed.feed.get("link", "")
+    transcript_index = _index_transcript_links(root, base_url)
+    return [
+        FeedItem(
+            title=title,
+            url=url,
+            published_at=parse_item_date(_read_date(entry), timezone),
+            text=_read_text(entry),
+            author=_read_author(entry) or _read_author(feed.feed),
+            transcript_links=transcript_index.get(_read_transcript_url(entry), ()),
+        )
+        for entry in feed.entries
+        if (title := _read_title(entry))
+        and (url := resolve_http_url(entry.get("link", ""), base_url))
+    ]
+
+
+def _read_title(entry: feedparser.FeedParserDict) -> str:
+    title = entry.get("title", "")
+    if "html" in entry.get("title_detail", {}).get("type", ""):
+        title = convert_html_to_text(title)
+    return normalise_line(_unescape_again(title))
+
+
+def _read_date(entry: feedparser.FeedParserDict) -> str:
+    return next((entry[key] for key in ("published", "updated") if key in entry), "")
+
+
+def _read_text(entry: feedparser.FeedParserDict) -> str:
+    bodies = [entry.get("summary", ""), *(body["value"] for body in entry.get("content", []))]
+    texts = (WORDPRESS_FOOTER_PATTERN.sub("", convert_html_to_text(body)) for body in bodies)
+    return normalise_lines(_unescape_again(max(texts, key=len)))
+
+
+def _unescape_again(text: str) -> str:
+    """Many publishers escape twice, which leaves "S&amp;P 500" after parsing."""
+    return re.sub(r"&#?\w{1,30};", lambda match: html.unescape(match[0]), text)
+
+
+def _read_author(element: feedparser.FeedParserDict) -> str | None:
+    return normalise_line(element.get("author_detail", {}).get("name", "")) or None
+
+
+def _read_transcript_url(entry: feedparser.FeedParserDict) -> str | None:
+    attributes = entry.get("podcast_transcript")
+    return attributes.get("url") if isinstance(attributes, dict) else None
+
+
+def _index_transcript_links(
+    root: etree._Element, base_url: str
+) -> dict[str | None, tuple[TranscriptLink, ...]]:
+    """Map the URL of each item's last transcript, the only one feedparser keeps, to all of them."""
+    index: dict[str | None, tuple[TranscriptLink, ...]] = {}
+    for item in root.iter("{*}item"):
+        if elements := item.findall("{*}transcript[@url]"):
+            index[elements[-1].get("url")] = tuple(
+                TranscriptLink(url, element.get("type", ""))
+                for element in elements
+                if (url := resolve_http_url(element.get("url", ""), base_url))
+            )
+    return index
