@@ -9,6 +9,7 @@ import httpx2
 import structlog
 
 from firstchai.clock import get_ist_date
+from firstchai.editions.enums import Market
 from firstchai.pipeline.download import DownloadError, create_source_client
 from firstchai.pipeline.markets.closing_prices import ClosingPrices, validate_closing_prices
 from firstchai.pipeline.markets.exchange_file import ExchangeFileError

@@ -13,6 +13,7 @@ from dateutil import parser as date_parser
 # Matches no grouping, Western grouping (123,456.70) and Indian grouping (1,23,456.70).
 NUMBER_PATTERN = re.compile(r"[+-]?(?=\.?\d)(\d{0,12}|[1-9]\d{0,2}(,\d{2,3}){0,3},\d{3})(\.\d+)?")
 IGNORED_CHARACTER_PATTERN = re.compile(r"^₹\s*|(?<=\d)[\s'’](?=\d{3})")
+ACCOUNTING_NEGATIVE_PATTERN = re.compile(r"^\((.+)\)$")
 SWAP_COMMA_AND_POINT = str.maketrans(",.", ".,")
 # The defaults differ in every part, so that an incomplete date gives two readings.
 DAY_FIRST_DEFAULT = datetime(2000, 1, 1, tzinfo=UTC)
@@ -22,6 +23,7 @@ MONTH_FIRST_DEFAULT = datetime(2004, 3, 3, tzinfo=UTC)
 def parse_number(text: str, *, prefers_decimal_point: bool) -> Decimal:
     """Accept either decimal mark. prefers_decimal_point resolves values such as 1,234."""
     text = IGNORED_CHARACTER_PATTERN.sub("", text).replace("−", "-")
+    text = ACCOUNTING_NEGATIVE_PATTERN.sub(r"-\1", text)
     readings = [
         Decimal(spelling.replace(",", ""))
         for spelling in (text, text.translate(SWAP_COMMA_AND_POINT))
