@@ -1,0 +1,118 @@
+"""Pairs each direction word with the figures and the subject that it describes."""
+
+import re
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from itertools import dropwhile, islice, takewhile
+
+from firstchai.pipeline.validation.directions.terms import Direction, Term, find_terms
+from firstchai.pipeline.validation.figures import extract_figures
+from firstchai.pipeline.validation.vocabulary import build_alternation, load_terms
+from firstchai.pipeline.validation.words import (
+    FUNCTION_WORDS,
+    Word,
+    get_lemma,
+    split_sentences,
+    split_words,
+)
+
+_NEGATIONS = load_terms("directions", "negations")
+_HEDGES = load_terms("directions", "hedges")
+_LINKING_WORDS = load_terms("directions", "linking_words")
+_GENERIC_SUBJECTS = load_terms("directions", "generic_subjects")
+_CLAUSE_SEPARATOR_PATTERN = re.compile(
+    rf"[,:] |[;|—()]|\b{build_alternation(load_terms('directions', 'clause_separators'))}\b",
+    re.IGNORECASE,
+)
+_CONTEXT_WORD_COUNT = 10
+_NEGATION_WORD_COUNT = 3
+_SUBJECT_WORD_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Claim:
+    direction: Direction
+    term: str
+    excerpt: str
+    figures: frozenset[str]
+    subject: frozenset[str]
+    """Lemmas of the noun phrases next to the term."""
+    context: frozenset[str]
+    """Lemmas of all content words near the term."""
+    is_hypothetical: bool
+
+
+def extract_claims(text: str) -> Iterator[Claim]:
+    for sentence in split_sentences(text):
+        is_hypothetical = not _HEDGES.isdisjoint(sentence.replace("May", "").lower().split())
+        for clause in _CLAUSE_SEPARATOR_PATTERN.split(sentence):
+            words = split_words(clause)
+            for term in find_terms(words):
+                before = words[max(0, term.start_index - _NEGATION_WORD_COUNT) : term.start_index]
+                if _NEGATIONS.isdisjoint(get_lemma(word.key) for word in before):
+                    yield _create_claim(term, words, clause, is_hypothetical=is_hypothetical)
+
+
+def _create_claim(term: Term, words: list[Word], clause: str, *, is_hypothetical: bool) -> Claim:
+    before = words[max(0, term.start_index - _CONTEXT_WORD_COUNT) : term.start_index]
+    term_words = words[term.start_index : term.end_index]
+    after = words[term.end_index : term.end_index + _CONTEXT_WORD_COUNT]
+    excerpt = _get_text(clause, [*before, *term_words, *after])
+    # Words beyond a neighbouring term on the same axis belong to that term.
+    axis = term.direction.axis
+    previous_ends = [
+        other.end_index for other in find_terms(before) if other.direction.axis == axis
+    ]
+    next_starts = [other.start_index for other in find_terms(after) if other.direction.axis == axis]
+    before = before[max(previous_ends, default=0) :]
+    after = after[: min(next_starts, default=len(after))]
+    return Claim(
+        direction=term.direction,
+        term=_get_text(clause, term_words),
+        excerpt=excerpt,
+        figures=_find_amounts(clause, _take_conjunct(after))
+        or _find_amounts(clause, _take_conjunct(reversed(before[-6:]))[::-1]),
+        subject=_find_noun_phrase(reversed(before)) | _find_object(after),
+        context=_select_content_lemmas([*before, *after]),
+        is_hypothetical=is_hypothetical,
+    )
+
+
+def _get_text(clause: str, words: Sequence[Word]) -> str:
+    return clause[words[0].start : words[-1].end] if words else ""
+
+
+def _take_conjunct(words: Iterable[Word]) -> list[Word]:
+    return list(takewhile(lambda word: word.key != "and", words))
+
+
+def _find_amounts(clause: str, words: Sequence[Word]) -> frozenset[str]:
+    if not any(word.key[0].isdigit() for word in words):
+        return frozenset()
+    # One more character on each side includes a currency symbol or a percent sign.
+    figures = extract_figures(clause[max(0, words[0].start - 1) : words[-1].end + 1])
+    return frozenset(
+        f"{figure.value.normalize()} {figure.unit}" for figure in figures if figure.precision
+    )
+
+
+def _find_object(words: Sequence[Word]) -> frozenset[str]:
+    """Return "rate" for "cut its rate" and for "a cut in the rate"."""
+    return _find_noun_phrase(dropwhile(lambda word: word.key in ("in", "of"), words))
+
+
+def _find_noun_phrase(words: Iterable[Word]) -> frozenset[str]:
+    remaining = dropwhile(
+        lambda word: not _LINKING_WORDS.isdisjoint((word.key, get_lemma(word.key))), words
+    )
+    phrase = takewhile(_is_content_word, remaining)
+    return _select_content_lemmas(islice(phrase, _SUBJECT_WORD_COUNT))
+
+
+def _is_content_word(word: Word) -> bool:
+    return word.key.isalpha() and word.key not in FUNCTION_WORDS
+
+
+def _select_content_lemmas(words: Iterable[Word]) -> frozenset[str]:
+    lemmas = frozenset(get_lemma(word.key) for word in words if _is_content_word(word))
+    return lemmas - _GENERIC_SUBJECTS
