@@ -2,7 +2,7 @@
 
 import socket
 from collections.abc import Callable
-from ipaddress import ip_address
+from ipaddress import IPv6Address, ip_address
 
 from httpx2 import BaseTransport, ConnectError, HTTPTransport, Limits, Request, Response
 
@@ -16,7 +16,11 @@ def resolve_host(host: str) -> list[str]:
 
 def is_public_address(address: str) -> bool:
     parsed_address = ip_address(address)
-    # is_reserved covers the IPv6 prefixes that embed an IPv4 address, such as NAT64.
+    if isinstance(parsed_address, IPv6Address) and (
+        parsed_address.is_site_local or parsed_address.sixtofour
+    ):
+        return False
+    # is_reserved covers the other IPv6 prefixes that embed an IPv4 address, such as NAT64.
     return parsed_address.is_global and not (
         parsed_address.is_multicast or parsed_address.is_reserved
     )

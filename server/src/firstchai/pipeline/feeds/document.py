@@ -15,6 +15,8 @@ class FeedFormatError(Exception):
 
 def parse_document(content: bytes) -> etree._Element:
     """Return the root element of UTF-8 content. Faults such as a bare ampersand are tolerated."""
+    if b"<!ENTITY" in content:
+        raise FeedFormatError("the feed declares XML entities, which are not allowed")
     root = etree.fromstring(content, etree.XMLParser(recover=True, resolve_entities=False))
     if root is None:
         raise FeedFormatError("expected an RSS or Atom feed, found no XML element")
@@ -22,9 +24,6 @@ def parse_document(content: bytes) -> etree._Element:
     if root_name not in ROOT_NAMES:
         found = "an HTML page" if root_name == "html" else f"the root element <{root_name[:40]}>"
         raise FeedFormatError(f"expected an RSS or Atom feed, found {found}")
-    prolog = re.split(rb"<\w", content, maxsplit=1)[0]
-    if b"<!ENTITY" in prolog:
-        raise FeedFormatError("the feed declares XML entities, which are not allowed")
     if root.xpath(f"boolean({'/*' * (MAX_NESTING_DEPTH + 1)})"):
         raise FeedFormatError(f"the feed is nested more than {MAX_NESTING_DEPTH} elements deep")
     if root.xpath("count(//*)") > MAX_ELEMENT_COUNT:

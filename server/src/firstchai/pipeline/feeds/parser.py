@@ -14,7 +14,11 @@ from firstchai.clock import IST
 from firstchai.pipeline.download import MAX_DOWNLOAD_BYTES
 from firstchai.pipeline.feeds.dates import parse_item_date
 from firstchai.pipeline.feeds.document import FeedFormatError, parse_document
-from firstchai.pipeline.feeds.plain_text import convert_html_to_text, normalise_line
+from firstchai.pipeline.feeds.plain_text import (
+    convert_html_to_text,
+    normalise_line,
+    normalise_lines,
+)
 from firstchai.pipeline.feeds.urls import resolve_http_url
 
 WORDPRESS_FOOTER_PATTERN = re.compile(r"(^|\n)The post .{1,300} appeared first on .*$")
