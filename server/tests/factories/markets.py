@@ -1,5 +1,6 @@
 from calendar import SATURDAY
 from contextlib import contextmanager
+from dataclasses import replace
 from decimal import Decimal
 
 from firstchai.editions.enums import Market, MarketIndex
@@ -7,6 +8,7 @@ from firstchai_dev.background_server import serve_in_background
 from firstchai_dev.stand_ins.exchange_files import Quote, StockQuote
 from firstchai_dev.stand_ins.exchange_loaders import GeneratedFiles, TradingDay
 from firstchai_dev.stand_ins.exchanges import ExchangeStandIn
+from tests.clock import YESTERDAY
 
 SENSEX = Quote(previous_close=Decimal("80000.00"), close=Decimal("80412.35"))
 NIFTY = Quote(previous_close=Decimal("24000.00"), close=Decimal("23870.40"))
@@ -39,12 +41,16 @@ STOCKS = {
 
 
 def build_weekday_session(market, trading_date):
-    return TradingDay(INDEX_QUOTES, STOCKS[market]) if trading_date.weekday() < SATURDAY else None
+    if trading_date.weekday() >= SATURDAY:
+        return None
+    # BSE's file has no date, so equal figures on two days would be taken for a holiday's copy.
+    sensex = replace(SENSEX, close=SENSEX.close + (trading_date - YESTERDAY).days)
+    return TradingDay(INDEX_QUOTES | {MarketIndex.SENSEX: sensex}, STOCKS[market])
 
 
 @contextmanager
 def serve_exchanges(settings, clock):
-    """Point settings at a stand-in that gives the same prices for every weekday."""
+    """Point settings at a stand-in that has a session on every weekday."""
     exchanges = ExchangeStandIn(GeneratedFiles(build_weekday_session, clock).load_file)
     with serve_in_background(exchanges.application) as base_url:
         settings.nse_base_url = settings.bse_base_url = base_url

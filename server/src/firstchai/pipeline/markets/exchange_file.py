@@ -47,7 +47,8 @@ class ExchangeFile:
 def compute_change_pct(*, name: str, close: Decimal, previous_close: Decimal) -> Decimal:
     if min(close, previous_close) < HUNDREDTH:
         raise ExchangeFileError(
-            f"{name} has close={close} and previous_close={previous_close}; both must be positive"
+            f"{name} has close={close:.2f} and previous_close={previous_close:.2f}; "
+            "both must be positive"
         )
     return round_to_hundredths((close - previous_close) / previous_close * 100)
 
@@ -61,7 +62,7 @@ def build_index_close(index: MarketIndex, *, close: Decimal, previous_close: Dec
     change_pct = compute_change_pct(name=index, close=close, previous_close=previous_close)
     if abs(change_pct) > MAX_INDEX_CHANGE_PCT:
         raise ExchangeFileError(
-            f"{index} has close={close} and previous_close={previous_close}, "
+            f"{index} has close={close:.2f} and previous_close={previous_close:.2f}, "
             f"an implausible change of more than {MAX_INDEX_CHANGE_PCT}%"
         )
     return IndexClose(index, round_to_hundredths(close), change_pct)

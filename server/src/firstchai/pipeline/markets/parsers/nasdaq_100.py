@@ -59,7 +59,7 @@ def parse_nasdaq_100(content: bytes) -> ExchangeFile:
 
 
 def _parse_price_time(text: str) -> datetime:
-    """Nasdaq gives a time of day while prices are live, and only the date once they are final."""
+    """A date without a time of day stands for that day's close."""
     for date_format in LIVE_DATE_FORMATS:
         with suppress(ValueError):
             return datetime.strptime(text.removesuffix(" ET"), date_format).replace(tzinfo=NEW_YORK)
