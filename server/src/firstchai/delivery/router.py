@@ -7,10 +7,12 @@ from firstchai.api.dependencies import RuntimeDependency
 from firstchai.delivery.configuration import find_whatsapp_config, is_push_configured
 from firstchai.delivery.push.registrations import delete_registration, save_registration
 from firstchai.delivery.schemas import ChannelsResponse, PushTokenRequest, PushTokenResponse
+from firstchai.delivery.whatsapp.router import router as whatsapp_router
 from firstchai.settings import Settings
 from firstchai.users.device import DeviceDependency
 
 router = APIRouter(tags=["delivery"])
+router.include_router(whatsapp_router)
 
 
 @router.post("/devices/push-token")
