@@ -38,4 +38,7 @@ class AudioEpisode(Model):
     transcript: Mapped[list[TranscriptCue]] = mapped_column(JSONB, deferred=True)
     script_hash: Mapped[str]
     """Differs from the hash of the edition's script once a correction changes spoken text."""
+    correction_count: Mapped[int] = mapped_column(default=0)
+    withheld_mover_count: Mapped[int] = mapped_column(default=0)
+    """Both counts are the edition's, from when script_hash was last found to be current."""
     created_at: Mapped[datetime]
