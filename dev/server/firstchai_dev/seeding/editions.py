@@ -1,0 +1,28 @@
+"""Builds editions through the real pipeline."""
+
+from dataclasses import replace
+from datetime import date, time
+
+from firstchai.clock import combine_ist
+from firstchai.pipeline.edition.build import build_edition, is_build_complete
+from firstchai.runtime import Runtime
+from firstchai_dev.clock import FixedClock
+from firstchai_dev.runtime import load_settings
+from firstchai_dev.sources.sample_sources import SampleSources
+from firstchai_dev.sources.serving import serve_sources
+
+PUBLICATION_TIME = time(6)
+
+
+def build_sample_edition(runtime: Runtime, *, edition_date: date) -> None:
+    """Run the pipeline as of that date's morning, against the sources as they were then.
+
+    The run has its own clock and source stand-ins, so requests served meanwhile are unaffected.
+    """
+    with runtime.begin_transaction() as session:
+        if is_build_complete(session, edition_date=edition_date):
+            return
+    clock = FixedClock(min(combine_ist(edition_date, PUBLICATION_TIME), runtime.clock.get_now()))
+    with serve_sources(SampleSources(clock)) as source_values:
+        settings = load_settings(runtime.settings.model_dump() | source_values)
+        build_edition(replace(runtime, settings=settings, clock=clock), edition_date=edition_date)
