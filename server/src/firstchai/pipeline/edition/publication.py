@@ -1,0 +1,53 @@
+"""The two changes of an edition's state: saving a draft, and publishing it."""
+
+from datetime import date, datetime
+
+from sqlalchemy import delete
+from sqlalchemy.orm import Session
+
+from firstchai.database.changes import Topic, notify_change
+from firstchai.editions.enums import SECTION_TITLES, EditionStatus, SectionId
+from firstchai.editions.models import Edition
+from firstchai.pipeline.edition.errors import EditionBuildError
+
+NEWS_SECTION_IDS = (SectionId.AI_TECH, SectionId.PRODUCT_BUSINESS)
+MIN_NEWS_STORY_COUNT = 2
+
+
+def save_draft(session: Session, *, edition: Edition) -> None:
+    """Replace any earlier draft for the same date."""
+    session.execute(delete(Edition).filter_by(id=edition.id, status=EditionStatus.DRAFT))
+    if session.get(Edition, edition.id) is not None:
+        raise EditionBuildError(
+            f"edition {edition.id} was published during this build; the new draft was discarded"
+        )
+    session.add(edition)
+
+
+def describe_shortfall(edition: Edition) -> str | None:
+    """Return why the edition has too few stories to publish, or None if it has enough."""
+    shortfalls = [
+        f"{SECTION_TITLES[section.id]} has {len(section.stories)}"
+        for section in map(edition.get_section, NEWS_SECTION_IDS)
+        if len(section.stories) < MIN_NEWS_STORY_COUNT
+    ]
+    if not shortfalls:
+        return None
+    return (
+        f"edition {edition.id} needs {MIN_NEWS_STORY_COUNT} stories in each news section, "
+        f"but {' and '.join(shortfalls)}"
+    )
+
+
+def publish_edition(session: Session, *, edition_date: date, now: datetime) -> None:
+    """Publish the draft, or raise EditionBuildError. A published edition is left unchanged."""
+    edition = session.get(Edition, edition_date, with_for_update=True, populate_existing=True)
+    if edition is None:
+        raise EditionBuildError(f"there is no draft for {edition_date}")
+    if edition.status != EditionStatus.DRAFT:
+        return
+    if shortfall := describe_shortfall(edition):
+        raise EditionBuildError(shortfall)
+    edition.status = EditionStatus.PUBLISHED
+    edition.published_at = now
+    notify_change(session, Topic.CONTENT)
