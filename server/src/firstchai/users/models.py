@@ -18,3 +18,12 @@ class User(Model):
     device_id_hash: Mapped[bytes] = mapped_column(unique=True)
     nickname: Mapped[str]
     created_at: Mapped[datetime]
+    recovery_code_hash: Mapped[bytes | None] = mapped_column(unique=True)
+
+
+class RevokedDevice(Model):
+    """A device whose user moved to another. It names no user, so it outlives their deletion."""
+
+    __tablename__ = "revoked_devices"
+
+    device_id_hash: Mapped[bytes] = mapped_column(primary_key=True)

@@ -1,20 +1,64 @@
-from datetime import datetime
+"""Resolves a device to its user.
 
-from sqlalchemy import select
+A transaction that changes a user's data locks that user's row first, and any leagues after it
+in id order. This serialises one user's writes, and the fixed order prevents deadlocks.
+"""
+
+from datetime import datetime
+from http import HTTPStatus
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from firstchai.errors import ApiError
 from firstchai.users.device import Device
-from firstchai.users.models import User
+from firstchai.users.models import RevokedDevice, User
+from firstchai.users.names import parse_nickname
+
+HAS_DEVICE = User.device_id_hash == bindparam("device_id_hash")
+USER_ID_QUERY = select(User.id).where(HAS_DEVICE)
+# FOR NO KEY UPDATE does not block foreign key checks, such as that of a league's new owner.
+LOCK_USER_QUERY = select(User).where(HAS_DEVICE).with_for_update(key_share=True)
+
+
+class DeviceRevokedError(ApiError):
+    status_code = HTTPStatus.UNAUTHORIZED
+    code = "DEVICE_REVOKED"
+    message = "Your streak, badges and leagues have moved to another phone"
+
+
+def check_device_not_revoked(session: Session, *, device: Device) -> None:
+    if session.get(RevokedDevice, device.id_hash):
+        raise DeviceRevokedError
+
+
+def lock_user(session: Session, *, device: Device) -> User | None:
+    """Return the device's user, locked until the transaction ends, or None for a new device."""
+    user = session.scalar(LOCK_USER_QUERY, {"device_id_hash": device.id_hash})
+    if user is None:
+        check_device_not_revoked(session, device=device)
+    return user
 
 
 def get_or_create_user(session: Session, *, device: Device, now: datetime) -> User:
-    user_query = select(User).where(User.device_id_hash == device.id_hash)
-    if user := session.scalar(user_query):
+    """Return the device's user, locked until the transaction ends."""
+    if user := lock_user(session, device=device):
         return user
-    session.execute(
+    nickname = parse_nickname(device.nickname)
+    return session.scalars(
         insert(User)
-        .values(device_id_hash=device.id_hash, nickname=device.nickname, created_at=now)
-        .on_conflict_do_nothing()
-    )
-    return session.scalars(user_query).one()
+        .values(device_id_hash=device.id_hash, nickname=nickname, created_at=now)
+        # The no-op update locks and returns the row that a concurrent request inserted.
+        .on_conflict_do_update(
+            index_elements=[User.device_id_hash], set_={"nickname": User.nickname}
+        )
+        .returning(User)
+    ).one()
+
+
+def get_or_create_user_id(session: Session, *, device: Device, now: datetime) -> UUID:
+    """Identify the caller of a read, without locking an existing user."""
+    user_id = session.scalar(USER_ID_QUERY, {"device_id_hash": device.id_hash})
+    return user_id or get_or_create_user(session, device=device, now=now).id
