@@ -19,8 +19,8 @@ from firstchai.pipeline.audio.speech import SpeechError
 
 # ebur128 reports its absolute gate when no audio is louder than that.
 SILENCE_LUFS = -70
-# -2 dBFS, which leaves headroom for MP3 encoding under a true peak of -1 dBTP.
-PEAK_AMPLITUDE = 0.79
+# -1.5 dBFS, which leaves headroom for MP3 encoding under a true peak of -1 dBTP.
+PEAK_AMPLITUDE = 0.84
 
 Filter = tuple[str, str]
 """An FFmpeg filter's name and arguments."""
