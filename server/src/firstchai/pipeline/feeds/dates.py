@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 
 import dateutil.parser
 
+MAX_DATE_LENGTH = 100
 MIN_YEAR = 1990
 UTC_OFFSET_HOURS = {
     "UTC": 0, "UT": 0, "GMT": 0, "IST": 5.5, "BST": 1, "CET": 1, "CEST": 2, "SGT": 8, "JST": 9,
@@ -14,6 +15,8 @@ UTC_OFFSET_HOURS = {
 
 # dateutil reads "GMT+0530" the POSIX way, as five and a half hours behind UTC.
 OFFSET_PREFIX_PATTERN = re.compile(r"\b(?:GMT|UTC|IST) ?(?=[+-]\d)", re.IGNORECASE)
+# dateutil reads a zone only after a time, so "14 Sep, 2026 +0530" needs one inserted.
+DATE_BEFORE_ZONE_PATTERN = re.compile(r"^[^:]*\d{4}(?:-\d\d-\d\d)? (?=[+-][\d:]+$|[A-Z]+$)")
 ZONE_NAME_PATTERN = re.compile(r"\([A-Za-z]+ [A-Za-z ]+\)$")
 
 
@@ -39,7 +42,10 @@ def parse_item_date(text: str, default_timezone: tzinfo) -> datetime | None:
             return timezone(timedelta(seconds=offset_seconds))
         return parse_timezone(name) if name else default_timezone
 
+    if len(text) > MAX_DATE_LENGTH:
+        return None
     text = OFFSET_PREFIX_PATTERN.sub("", ZONE_NAME_PATTERN.sub("", text.strip())).upper()
+    text = DATE_BEFORE_ZONE_PATTERN.sub(r"\g<0>00:00 ", text)
     # dateutil guesses the order of day and month, and fills missing fields from a default.
     # Two readings with different settings agree only when it had nothing to guess.
     readings = [(datetime(2000, 1, 1), False), (datetime(2004, 3, 3), not text[:4].isdigit())]  # noqa: DTZ001

@@ -13,7 +13,7 @@ from lxml import etree
 from firstchai.clock import IST
 from firstchai.pipeline.download import MAX_DOWNLOAD_BYTES
 from firstchai.pipeline.feeds.dates import parse_item_date
-from firstchai.pipeline.feeds.document import FeedFormatError, parse_document
+from firstchai.pipeline.feeds.document import FeedFormatError, parse_document, repair_document
 from firstchai.pipeline.feeds.plain_text import (
     convert_html_to_text,
     normalise_line,
@@ -50,10 +50,8 @@ def parse_feed(content: bytes, *, timezone: tzinfo = IST, feed_url: str = "") ->
         raise FeedFormatError(f"the feed is larger than {MAX_DOWNLOAD_BYTES} bytes")
     try:
         # Converted first, so that another encoding cannot hide anything from parse_document.
-        content = convert_to_utf8({}, content.lstrip(), {})
+        content = repair_document(convert_to_utf8({}, content.lstrip(), {}))
         root = parse_document(content)
-        # feedparser would take this element, an image caption, for the item's text.
-        content = content.replace(b"media:description", b"media:caption")
         # Given bytes rather than a stream, feedparser first tries to open them as a file path.
         feed = feedparser.parse(BytesIO(content), sanitize_html=False, resolve_relative_uris=False)
     except FeedFormatError:
