@@ -22,7 +22,7 @@ def verify_jwt(
     try:
         return jwt.decode(
             token,
-            key.public_key(),
+            jwt.Key.load(key.public_key(), algorithm),
             algorithms=[algorithm],
             issuer=issuer,
             audience=audience,

@@ -19,7 +19,8 @@ from firstchai.runtime import Runtime
 
 # A killed worker leaves at most one batch with an unknown outcome.
 BATCH_SIZE = 200
-MAX_CONCURRENT_REQUESTS = 50
+# Also the most streams that httpx2 opens on one HTTP/2 connection.
+MAX_CONCURRENT_REQUESTS = 100
 # A slow service then cannot occupy a worker that other channels need. The next run continues.
 MAX_RUN_DURATION = timedelta(minutes=1)
 

@@ -10,7 +10,7 @@ from pydantic import ValidationError
 
 from firstchai.delivery.outcomes import Outcome, OutcomeKind
 
-REQUEST_TIMEOUT_SECONDS = 10
+REQUEST_TIMEOUT = httpx2.Timeout(10)
 MAX_RETRY_AFTER = timedelta(days=1)
 
 # These are raised before any byte of the request is written.
@@ -31,7 +31,7 @@ DEFAULT_KIND_BY_STATUS: dict[int, OutcomeKind] = {
 
 def create_http_client() -> httpx2.AsyncClient:
     # APNs accepts only HTTP/2. The dispatcher limits concurrency, so the pool needs no limit.
-    return httpx2.AsyncClient(http2=True, timeout=REQUEST_TIMEOUT_SECONDS, limits=httpx2.Limits())
+    return httpx2.AsyncClient(http2=True, timeout=REQUEST_TIMEOUT, limits=httpx2.Limits())
 
 
 async def send_request(

@@ -45,11 +45,11 @@ class ApnsClient(PushClient):
         try:
             provider_token = jwt.encode(
                 {"iss": self._config.team_id, "iat": now},
-                self._config.key_path.read_bytes(),
+                jwt.Key.load(self._config.key_path.read_bytes(), "ES256"),
                 algorithm="ES256",
                 headers={"kid": self._config.key_id},
             )
-        except (OSError, ValueError, jwt.InvalidKeyError):
+        except (OSError, jwt.InvalidKeyError):
             return Outcome(OutcomeKind.STOPPED, error="APNS_KEY_PATH is not a readable .p8 key")
         return Credential(
             f"bearer {provider_token}",

@@ -63,7 +63,7 @@ class FcmClient(PushClient):
         try:
             account = _ServiceAccount.model_validate_json(self._service_account_path.read_bytes())
             assertion = _sign_assertion(account, now=self._clock.get_now())
-        except (OSError, ValueError, jwt.InvalidKeyError):
+        except (OSError, ValidationError, jwt.InvalidKeyError):
             error_text = "FCM_SERVICE_ACCOUNT_PATH is not a readable service account key"
             return Outcome(OutcomeKind.STOPPED, error=error_text)
         form = {"grant_type": JWT_BEARER_GRANT_TYPE, "assertion": assertion}
@@ -124,4 +124,5 @@ def _sign_assertion(account: _ServiceAccount, *, now: datetime) -> str:
         "iat": now,
         "exp": now + ASSERTION_LIFETIME,
     }
-    return jwt.encode(claims, account.private_key.get_secret_value(), algorithm="RS256")
+    key = jwt.Key.load(account.private_key.get_secret_value(), "RS256")
+    return jwt.encode(claims, key, algorithm="RS256")

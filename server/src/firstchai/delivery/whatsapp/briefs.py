@@ -93,12 +93,13 @@ def _load_due_contacts(
 
 
 def _build_template_parameters(edition: Edition, *, settings: Settings) -> list[str]:
-    """Return the date, the sharpest headline, the other sections' leads and the page URL."""
     sharpest_story = edition.get_sharpest_story()
-    headlines = [sharpest_story.headline] + [
-        section.stories[0].headline
+    other_lead_stories = [
+        section.stories[0]
         for section in edition.sections
         if section.stories and section.id != sharpest_story.section_id
     ]
-    headlines += [FALLBACK_HEADLINE] * (HEADLINE_COUNT - len(headlines))
-    return [f"{edition.id:%A, %-d %B}", *headlines, get_edition_page_url(settings, edition.id)]
+    ranked_stories = dict.fromkeys([sharpest_story, *other_lead_stories, *edition.list_stories()])
+    headlines = [story.headline for story in ranked_stories] + [FALLBACK_HEADLINE] * HEADLINE_COUNT
+    page_url = get_edition_page_url(settings, edition.id)
+    return [f"{edition.id:%A, %-d %B}", *headlines[:HEADLINE_COUNT], page_url]
