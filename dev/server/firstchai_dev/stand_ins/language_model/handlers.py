@@ -39,10 +39,8 @@ def repeat_words(data: PromptData) -> ContextCheck:
 
 
 def rank_candidates(prepared: PreparedByTitle, data: PromptData) -> StoryRanking:
-    """Choose only the prepared stories if there are any, and otherwise the fuller excerpts."""
-    candidates = sorted(
-        data["candidates"], key=lambda item: len(list_plain_sentences(item["excerpt"])) < 2
-    )
+    """Choose only the prepared stories if there are any, and otherwise put minor ones last."""
+    candidates = sorted(data["candidates"], key=_is_minor_candidate)
     candidate_ids = [candidate["id"] for candidate in candidates]
     ids_by_title = {candidate["title"]: candidate["id"] for candidate in candidates}
     # Two reports of one event share a prepared story, which is chosen once.
@@ -55,6 +53,10 @@ def rank_candidates(prepared: PreparedByTitle, data: PromptData) -> StoryRanking
     return StoryRanking(
         chosen_ids=chosen_ids, rejected_ids=sorted(set(candidate_ids) - set(chosen_ids))
     )
+
+
+def _is_minor_candidate(candidate: PromptData) -> bool:
+    return candidate["report_count"] == 1 and len(list_plain_sentences(candidate["excerpt"])) < 2
 
 
 def choose_sharpest_story(prepared: PreparedByTitle, data: PromptData) -> SharpestStory:

@@ -15,7 +15,7 @@ VERB_PATTERNS = {
 def extract_mover_reason(source: Source, company: str, direction: str) -> MoverReasonDraft | None:
     pattern = re.compile(
         rf"{re.escape(company)}.*?\b(?:{VERB_PATTERNS[direction]})\b"
-        r".*? (?P<cause>(?:after|amid|following|as(?! much| of)) .+?)(?:[,;] |\.?$)",
+        r".*? (?P<cause>(?:after|amid|following|as(?! much| of| \d)) .+?)(?:[,;] |\.?$)",
         re.IGNORECASE,
     )
     # The title is skipped, because its clauses are not complete English.

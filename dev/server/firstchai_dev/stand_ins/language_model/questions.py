@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 from decimal import Decimal
+from itertools import filterfalse
 
 from firstchai.pipeline.quiz.draft import QuestionDraft
 from firstchai.pipeline.quiz.phrases import contains_phrase
@@ -12,6 +13,7 @@ from firstchai.pipeline.validation.names import extract_names
 from firstchai.pipeline.validation.words import split_sentences
 from firstchai.pipeline.writing.writer import Source
 from firstchai.quizzes.models import OPTION_COUNT
+from firstchai_dev.stand_ins.language_model.sentences import BACK_REFERENCE
 
 NUMBER = re.compile(r"\d+(?:[.,]\d+)*")
 DISTRACTOR_FACTORS = ("0.5", "1.5", "2", "0.25", "3", "4", "5")
@@ -22,7 +24,6 @@ TERM_GROUPS = (
     ("Nvidia", "Microsoft", "Google", "OpenAI", "Anthropic", "Amazon"),
     ("banking", "telecom", "pharma", "auto", "cement", "hotel", "insurance"),
 )
-INVENTED_NAMES = ("Kaveri Systems", "Larkspur", "Tidewell Group", "Narmada Holdings")
 
 Gap = tuple[str, Sequence[str]]
 """An answer as its sentence writes it, and alternatives of the same kind."""
@@ -40,8 +41,8 @@ def extract_question(
 
 
 def _generate_questions(story_text: str) -> Iterator[QuestionDraft]:
-    for find_gaps in (_find_figure_gaps, _find_term_gaps, _find_name_gaps):
-        for sentence in split_sentences(story_text):
+    for find_gaps in (_find_figure_gaps, _find_term_gaps):
+        for sentence in filterfalse(BACK_REFERENCE.match, split_sentences(story_text)):
             for answer, alternatives in find_gaps(sentence):
                 distractors = [
                     option
@@ -70,8 +71,3 @@ def _find_term_gaps(sentence: str) -> Iterator[Gap]:
         for terms in TERM_GROUPS:
             if answer in terms and f"of {answer}" not in sentence:
                 yield answer, terms
-
-
-def _find_name_gaps(sentence: str) -> Iterator[Gap]:
-    for name in extract_names(sentence):
-        yield name, INVENTED_NAMES

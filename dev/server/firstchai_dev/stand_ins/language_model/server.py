@@ -69,7 +69,8 @@ class LanguageModelStandIn:
         self.application.post("/v1/chat/completions")(self._complete_chat)
 
     def list_prompts(self, task_name: str) -> list[PromptData]:
-        return [data for name, data in self.requests if name == task_name]
+        # Iterates a copy, because a server thread may append meanwhile.
+        return [data for name, data in self.requests.copy() if name == task_name]
 
     def _complete_chat(self, request: CompletionRequest) -> Response:
         task_name = request.response_format.json_schema.name

@@ -6,14 +6,14 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
 from firstchai.clock import get_ist_date
-from firstchai.database.changes import Topic, notify_change
 from firstchai.database.locks import try_advisory_lock
 from firstchai.editions.models import Edition, Story
 from firstchai.editions.service import IS_PUBLISHED, find_published_edition
 from firstchai.pipeline.edition.errors import BuildInProgressError, EditionBuildError
-from firstchai.pipeline.edition.publication import publish_edition
+from firstchai.pipeline.edition.publication import attach_quiz, publish_edition
 from firstchai.pipeline.edition.stages import build_draft, build_quiz
 from firstchai.pipeline.feeds.catalogue import CatalogueError
+from firstchai.pipeline.feeds.store import RETENTION_PERIOD
 from firstchai.pipeline.model.client import open_model_client
 from firstchai.pipeline.model.errors import ModelError
 from firstchai.pipeline.models import RunKind
@@ -37,6 +37,11 @@ def build_edition(runtime: Runtime, *, edition_date: date) -> None:
             if is_build_complete(session, edition_date=edition_date):
                 return
             published_edition = find_published_edition(session, edition_date=edition_date)
+        if published_edition is None and today - edition_date > RETENTION_PERIOD:
+            raise EditionBuildError(
+                f"date {edition_date} is too old; "
+                f"articles are kept for {RETENTION_PERIOD.days} days"
+            )
         try:
             _run_build(runtime, edition_date, published_edition)
         except (CatalogueError, ModelError) as error:
@@ -64,6 +69,4 @@ def _run_build(runtime: Runtime, edition_date: date, published_edition: Edition 
             now = runtime.clock.get_now()
             publish_edition(session, edition_date=edition_date, now=now)
             if quiz is not None:
-                quiz.created_at = now
-                session.add(quiz)
-                notify_change(session, Topic.CONTENT)
+                attach_quiz(session, quiz=quiz, source_edition=edition, now=now)

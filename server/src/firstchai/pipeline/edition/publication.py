@@ -1,4 +1,4 @@
-"""The two changes of an edition's state: saving a draft, and publishing it."""
+"""The changes of an edition's state: saving a draft, publishing it and attaching its quiz."""
 
 from datetime import date, datetime
 
@@ -8,7 +8,9 @@ from sqlalchemy.orm import Session
 from firstchai.database.changes import Topic, notify_change
 from firstchai.editions.enums import SECTION_TITLES, EditionStatus, SectionId
 from firstchai.editions.models import Edition
+from firstchai.editions.service import get_published_edition
 from firstchai.pipeline.edition.errors import EditionBuildError
+from firstchai.quizzes.models import Quiz
 
 NEWS_SECTION_IDS = (SectionId.AI_TECH, SectionId.PRODUCT_BUSINESS)
 MIN_NEWS_STORY_COUNT = 2
@@ -51,3 +53,16 @@ def publish_edition(session: Session, *, edition_date: date, now: datetime) -> N
     edition.status = EditionStatus.PUBLISHED
     edition.published_at = now
     notify_change(session, Topic.CONTENT)
+
+
+def attach_quiz(session: Session, *, quiz: Quiz, source_edition: Edition, now: datetime) -> None:
+    """Store quiz, unless the stories have changed since it was written from source_edition."""
+    edition = get_published_edition(session, edition_date=quiz.edition_id)
+    if _list_story_texts(edition) == _list_story_texts(source_edition):
+        quiz.created_at = now
+        session.add(quiz)
+        notify_change(session, Topic.CONTENT)
+
+
+def _list_story_texts(edition: Edition) -> list[tuple[str, str, str]]:
+    return [(story.headline, story.summary, story.takeaway) for story in edition.list_stories()]

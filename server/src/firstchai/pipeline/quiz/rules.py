@@ -1,5 +1,6 @@
 """Deterministic checks of a quiz question."""
 
+import re
 from collections.abc import Iterator, Sequence
 from itertools import chain, combinations
 
@@ -56,7 +57,8 @@ def _check_options(question: QuestionDraft) -> Iterator[str]:
 
 def _get_option_kind(option: str) -> str:
     """Only a leading figure makes an option a quantity: "Nifty 50" is a name."""
-    figures = extract_figures(option)
+    # extract_figures skips "one", which in prose is usually a pronoun.
+    figures = extract_figures(re.sub(r"^[Oo]ne(?= |$)", "1", option))
     return f"figure in {figures[0].unit}" if figures and figures[0].start == 0 else "text"
 
 
