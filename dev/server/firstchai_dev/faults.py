@@ -1,6 +1,6 @@
 """Delays or fails requests on demand, to show how the app handles a slow or broken server."""
 
-import asyncio
+from asyncio import sleep
 
 from fastapi.responses import JSONResponse
 from pydantic import ConfigDict, Field
@@ -33,7 +33,7 @@ class FaultMiddleware:
         responder = self._application
         if scope["type"] != "lifespan" and (fault := self._find_fault(scope["path"])):
             if fault.delay_ms:
-                await asyncio.sleep(fault.delay_ms / 1000)
+                await sleep(fault.delay_ms / 1000)
             if fault.status_code:
                 responder = JSONResponse(INJECTED_ERROR.model_dump(), fault.status_code)
         await responder(scope, receive, send)

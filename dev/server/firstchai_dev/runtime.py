@@ -15,6 +15,7 @@ from firstchai_dev.databases import REPOSITORY_ROOT
 SettingValues = dict[str, Any]
 """JSON values by the name of a Settings field."""
 
+ENV_FILE_PATH = REPOSITORY_ROOT / ".env"
 OFFLINE_PAGE_TRANSPORT = MockTransport(lambda request: Response(HTTPStatus.NOT_FOUND))
 
 
@@ -26,7 +27,7 @@ class RuntimeConfig(BaseModel):
 
 def load_settings(setting_values: SettingValues) -> Settings:
     """setting_values take precedence over the environment and .env."""
-    return Settings(_env_file=REPOSITORY_ROOT / ".env", **setting_values)
+    return Settings(_env_file=ENV_FILE_PATH, **setting_values)
 
 
 def create_dev_runtime(config: RuntimeConfig) -> Runtime:

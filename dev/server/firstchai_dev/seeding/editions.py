@@ -3,8 +3,13 @@
 from dataclasses import replace
 from datetime import date, time
 
+from sqlalchemy import delete
+from tenacity import retry, retry_if_exception_type, wait_fixed
+
 from firstchai.clock import combine_ist
 from firstchai.pipeline.edition.build import build_edition, is_build_complete
+from firstchai.pipeline.edition.errors import BuildInProgressError
+from firstchai.pipeline.feeds.models import FeedArticle
 from firstchai.runtime import Runtime
 from firstchai_dev.clock import FixedClock
 from firstchai_dev.runtime import load_settings
@@ -14,15 +19,23 @@ from firstchai_dev.sources.serving import serve_sources
 PUBLICATION_TIME = time(6)
 
 
+@retry(retry=retry_if_exception_type(BuildInProgressError), wait=wait_fixed(0.5))
+def ensure_edition(runtime: Runtime, *, edition_date: date) -> None:
+    """Build the edition, or wait for the process that is already building it."""
+    build_edition(runtime, edition_date=edition_date)
+
+
 def build_sample_edition(runtime: Runtime, *, edition_date: date) -> None:
     """Run the pipeline as of that date's morning, against the sources as they were then.
 
     The run has its own clock and source stand-ins, so requests served meanwhile are unaffected.
     """
+    clock = FixedClock(min(combine_ist(edition_date, PUBLICATION_TIME), runtime.clock.get_now()))
     with runtime.begin_transaction() as session:
         if is_build_complete(session, edition_date=edition_date):
             return
-    clock = FixedClock(min(combine_ist(edition_date, PUBLICATION_TIME), runtime.clock.get_now()))
+        # Articles of an earlier day that was polled but not built would displace this day's.
+        session.execute(delete(FeedArticle).where(FeedArticle.published_at <= clock.now))
     with serve_sources(SampleSources(clock)) as source_values:
         settings = load_settings(runtime.settings.model_dump() | source_values)
-        build_edition(replace(runtime, settings=settings, clock=clock), edition_date=edition_date)
+        ensure_edition(replace(runtime, settings=settings, clock=clock), edition_date=edition_date)

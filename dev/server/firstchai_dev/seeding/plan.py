@@ -6,10 +6,9 @@ from datetime import date
 from functools import partial
 
 from firstchai.pipeline.audio.episode import ensure_episode
-from firstchai.pipeline.edition.build import build_edition
 from firstchai.runtime import Runtime
 from firstchai_dev.seeding.attempts import seed_attempts
-from firstchai_dev.seeding.editions import build_sample_edition
+from firstchai_dev.seeding.editions import build_sample_edition, ensure_edition
 from firstchai_dev.seeding.leagues import seed_leagues
 
 
@@ -39,7 +38,7 @@ def plan_sample_seeding(today: date, past_dates: list[date]) -> list[SeedStep]:
 def plan_real_source_seeding(today: date, past_dates: list[date]) -> list[SeedStep]:
     """Real feeds hold only one day's news, so past_dates are not built."""
     return [
-        SeedStep(f"edition {today}", partial(build_edition, edition_date=today)),
+        SeedStep(f"edition {today}", partial(ensure_edition, edition_date=today)),
         _plan_audio(today),
     ]
 

@@ -42,7 +42,7 @@ class Seeder:
     def _run_initial_steps(self, steps: list[SeedStep]) -> None:
         self.failures = self._run_steps(steps)
         self.is_finished = True
-        self._print_progress(f"Seeding finished with {len(self.failures)} failed steps.")
+        self._print_progress("Seeding is incomplete." if self.failures else "Seeding is complete.")
 
     def _run_steps(self, steps: Iterable[SeedStep]) -> list[str]:
         failures = []

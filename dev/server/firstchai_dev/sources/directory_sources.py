@@ -1,14 +1,11 @@
 """Presents saved copies of real feeds and exchange files: DIR/feeds/*.xml and DIR/market/*."""
 
-from collections.abc import Sequence
 from pathlib import Path
-from typing import TypeVar
 from urllib.parse import quote, urlsplit
 
 from firstchai.pipeline.feeds.catalogue import (
     Catalogue,
     CatalogueError,
-    Feed,
     NewsFeed,
     VoicesFeed,
 )
@@ -17,8 +14,6 @@ from firstchai.pipeline.feeds.parser import parse_feed
 from firstchai_dev.stand_ins.exchange_loaders import DirectoryFiles
 
 VOICES_PREFIX = "voices_"
-
-FeedT = TypeVar("FeedT", bound=Feed)
 
 
 class DirectorySources:
@@ -50,15 +45,18 @@ class DirectorySources:
 
     def _describe_news_feed(self, path: Path, url: str) -> NewsFeed:
         host = _find_linked_host(path)
-        if real_feed := _find_feed_on_host(self._real_catalogue.news, host):
-            # The section is left to classification, since one host has feeds of several sections.
-            return real_feed.model_copy(update={"name": path.stem, "url": url, "section": None})
+        for feed in self._real_catalogue.news:
+            if _get_host(feed.url) == host:
+                # One host has feeds of several sections, so the section is left to classification.
+                return feed.model_copy(update={"name": path.stem, "url": url, "section": None})
         return NewsFeed(name=path.stem, url=url, publisher=host or path.stem)
 
     def _describe_voices_feed(self, path: Path, url: str) -> VoicesFeed:
-        if real_feed := _find_feed_on_host(self._real_catalogue.voices, _find_linked_host(path)):
-            return real_feed.model_copy(update={"url": url})
+        host = _find_linked_host(path)
         name = path.stem.removeprefix(VOICES_PREFIX).replace("_", " ").title()
+        for feed in self._real_catalogue.voices:
+            if _get_host(feed.url) == host or feed.name == name:
+                return feed.model_copy(update={"url": url})
         return VoicesFeed(name=name, url=url, category="business")
 
 
@@ -69,10 +67,6 @@ def _find_linked_host(path: Path) -> str | None:
         # The file is still served, so that the pipeline reports the error.
         return None
     return _get_host(items[0].url) if items else None
-
-
-def _find_feed_on_host(feeds: Sequence[FeedT], host: str | None) -> FeedT | None:
-    return next((feed for feed in feeds if _get_host(feed.url) == host), None)
 
 
 def _get_host(url: str) -> str:
