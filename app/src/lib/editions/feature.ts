@@ -1,0 +1,3 @@
+import type { Feature } from '@/lib/runtime/types'
+
+export const editionsFeature: Feature = {}

@@ -1,0 +1,17 @@
+import { createContext, use } from 'react'
+
+import type { Services } from '@/services'
+
+import type { Runtime } from './types'
+
+export const RuntimeContext = createContext<Runtime | null>(null)
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext)
+  if (!runtime) throw new Error('useRuntime was called outside RuntimeContext')
+  return runtime
+}
+
+export function useServices(): Services {
+  return useRuntime().services
+}

@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo'
+import { ExpoRoot } from 'expo-router'
+import { preventAutoHideAsync } from 'expo-splash-screen'
+import type { ReactElement } from 'react'
+
+import { createRuntime } from '@/lib/runtime/createRuntime'
+import { RuntimeContext } from '@/lib/runtime/useRuntime'
+import type { Services } from '@/services'
+
+/** Starts the app with the device services that an entry point hands in. */
+export function registerApp(services: Services): void {
+  const runtime = createRuntime(services)
+
+  function App(): ReactElement {
+    return (
+      <RuntimeContext value={runtime}>
+        <ExpoRoot context={require.context('./app')} />
+      </RuntimeContext>
+    )
+  }
+
+  void preventAutoHideAsync()
+  registerRootComponent(App)
+}

@@ -1,0 +1,5 @@
+import type { AudioPlayer } from '../audioPlayer'
+
+export function createNativeAudioPlayer(): AudioPlayer {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { EpisodeFiles } from '../episodeFiles'
+
+export function createNativeEpisodeFiles(): EpisodeFiles {
+  return {}
+}
