@@ -1,0 +1,5 @@
+import type { AudioPlayer } from '@/services/audioPlayer'
+
+export function createPreviewAudioPlayer(): AudioPlayer {
+  return {}
+}

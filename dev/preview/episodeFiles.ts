@@ -1,0 +1,5 @@
+import type { EpisodeFiles } from '@/services/episodeFiles'
+
+export function createPreviewEpisodeFiles(): EpisodeFiles {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/services/pushGateway'
+
+export function createPushFake(): PushGateway {
+  return {}
+}

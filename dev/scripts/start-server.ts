@@ -1,0 +1,5 @@
+import { loadEnvironmentFile } from './environment'
+import { spawnDevServer, superviseProcesses } from './processes'
+
+loadEnvironmentFile()
+superviseProcesses([spawnDevServer(process.argv.slice(2), {})])

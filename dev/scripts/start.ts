@@ -1,0 +1,40 @@
+import { networkInterfaces } from 'node:os'
+import { parseArgs } from 'node:util'
+
+import { loadEnvironmentFile } from './environment'
+import { spawnDevServer, spawnExpo, superviseProcesses } from './processes'
+
+const METRO_PORT = '8081'
+const PREVIEW_PORT = '8082'
+
+/** The address at which a phone on the same Wi-Fi reaches this computer. */
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? [])
+  const lanEntry = addresses.find(({ family, internal }) => family === 'IPv4' && !internal)
+  return process.env.LAN_ADDRESS || lanEntry?.address || 'localhost'
+}
+
+function getClockOffsetMs(): number {
+  const { now } = parseArgs({ options: { now: { type: 'string' } }, strict: false }).values
+  return typeof now === 'string' ? Date.parse(now) - Date.now() : 0
+}
+
+loadEnvironmentFile()
+const apiPort = process.env.PORT || '8000'
+const lanAddress = findLanAddress()
+const phoneApiUrl = `http://${lanAddress}:${apiPort}`
+
+superviseProcesses([
+  spawnDevServer(['--host', '0.0.0.0', ...process.argv.slice(2)], { PUBLIC_BASE_URL: phoneApiUrl }),
+  spawnExpo('app', ['start', '--dev-client', '--port', METRO_PORT], {
+    EXPO_PUBLIC_API_URL: phoneApiUrl,
+    REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+  }),
+  spawnExpo('dev', ['start', '--port', PREVIEW_PORT], {
+    EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}`,
+    EXPO_PUBLIC_CLOCK_OFFSET_MS: String(getClockOffsetMs()),
+  }),
+])
+
+console.log(`Browser preview   http://localhost:${PREVIEW_PORT}`)
+console.log(`Metro for phones  http://${lanAddress}:${METRO_PORT}`)
