@@ -1,6 +1,10 @@
 from fastapi import FastAPI
-from fastapi.staticfiles import StaticFiles
+
+from firstchai.web.assets import VersionedStaticFiles, font_router
+from firstchai.web.router import router
 
 
 def mount_public_pages(application: FastAPI) -> None:
-    application.mount("/static", StaticFiles(packages=[("firstchai.web", "static")]))
+    application.include_router(router, include_in_schema=False)
+    application.include_router(font_router, include_in_schema=False)
+    application.mount("/static", VersionedStaticFiles(packages=[("firstchai.web", "static")]))
