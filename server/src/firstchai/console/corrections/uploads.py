@@ -1,0 +1,108 @@
+from dataclasses import dataclass
+from datetime import date
+
+from sqlalchemy.orm import Session
+from wtforms import FileField, SelectChoice, SelectField
+
+from firstchai.console.corrections.closes import find_close, replace_close
+from firstchai.console.corrections.target import CorrectionForm, CorrectionTarget
+from firstchai.console.errors import FormError, format_sentence
+from firstchai.console.forms.fields import DATE_INPUT, TextField
+from firstchai.console.forms.parsing import parse_day
+from firstchai.editions.models import Edition, MarketClose, Mover
+from firstchai.pipeline.markets.exchange_file import ExchangeFileError
+from firstchai.pipeline.markets.formats import FileFormat
+from firstchai.pipeline.markets.parsers.content import MAX_FILE_BYTES
+from firstchai.pipeline.markets.uploads import convert_upload
+from firstchai.runtime import Runtime
+
+FORMAT_CHOICES = [
+    SelectChoice(FileFormat.BSE_INDICES, "Sensex: BSE indices (CSV)"),
+    SelectChoice(FileFormat.NSE_INDICES, "Nifty: NSE indices (CSV)"),
+    SelectChoice(FileFormat.NSE_BUNDLE, "Nifty and movers: NSE (ZIP)"),
+    SelectChoice(FileFormat.CBOE_QUOTE, "A US index: Cboe (JSON)"),
+    SelectChoice(FileFormat.NASDAQ_100, "US movers: Nasdaq (JSON)"),
+]
+
+
+class UploadForm(CorrectionForm):
+    file_format = SelectField("Kind of file", choices=FORMAT_CHOICES, coerce=FileFormat)
+    file = FileField("Exchange file", description=f"Up to {MAX_FILE_BYTES // 1024**2} MB.")
+    trading_date = TextField[date | None](
+        "Trading date",
+        parse_day,
+        is_required=False,
+        widget=DATE_INPUT,
+        description="Needed only for a file that holds no date, such as BSE’s.",
+    )
+
+
+@dataclass
+class UploadTarget(CorrectionTarget[UploadForm]):
+    content: bytes = b""
+    stored_url: str = ""
+
+    template_name = "corrections/upload.html"
+    form_class = UploadForm
+
+    def get_saved_values(self, edition: Edition) -> dict[str, object]:
+        return {}
+
+    def load_context(self, session: Session, edition: Edition) -> dict[str, object]:
+        return {}
+
+    def apply_form(
+        self, runtime: Runtime, session: Session, edition: Edition, form: UploadForm
+    ) -> None:
+        try:
+            market_data = convert_upload(
+                runtime,
+                file_format=form.file_format.data,
+                content=self.content,
+                edition_date=edition.id,
+                trading_date=form.trading_date.data,
+            )
+        except ExchangeFileError as error:
+            raise FormError(format_sentence(str(error)), field_name="file") from error
+        for close in market_data.closes:
+            if saved_close := find_close(edition, close.index):
+                _reject_older_figure(close, saved_close)
+            close.source_url = self.stored_url
+            replace_close(edition, close)
+        for mover in market_data.movers:
+            mover.price_source_url = self.stored_url
+        _replace_movers(edition, market_data.movers)
+
+
+def _reject_older_figure(uploaded: MarketClose | Mover, saved: MarketClose | Mover) -> None:
+    if uploaded.trading_date < saved.trading_date:
+        raise FormError(
+            f"The file is for {uploaded.trading_date}, "
+            f"but this brief already has figures for {saved.trading_date}.",
+            field_name="file",
+        )
+
+
+def _replace_movers(edition: Edition, movers: list[Mover]) -> None:
+    markets = {mover.market for mover in movers}
+    movers_by_ticker = {mover.ticker: mover for mover in movers}
+    for saved_mover in edition.movers:
+        if saved_mover.market in markets:
+            _reject_older_figure(movers[0], saved_mover)
+            if mover := movers_by_ticker.get(saved_mover.ticker):
+                _copy_editorial_values(saved_mover, mover)
+    edition.movers = [mover for mover in edition.movers if mover.market not in markets] + movers
+
+
+def _copy_editorial_values(saved: Mover, uploaded: Mover) -> None:
+    """A reason explains one day's move in one direction; a confirmation covers one figure."""
+    if saved.trading_date != uploaded.trading_date or saved.change_pct * uploaded.change_pct < 0:
+        # SQLAlchemy updates the saved row in place, and would keep any column left unset.
+        uploaded.source_name = uploaded.source_url = uploaded.source_text = None
+        return
+    uploaded.reason = saved.reason
+    uploaded.source_name = saved.source_name
+    uploaded.source_url = saved.source_url
+    uploaded.source_text = saved.source_text
+    if saved.change_pct == uploaded.change_pct:
+        uploaded.is_withheld = saved.is_withheld

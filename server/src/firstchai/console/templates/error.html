@@ -1,0 +1,26 @@
+{% extends "layout.html" %}
+{% from "shared/components.html" import render_message_card %}
+{% set navigation_item = "" %}
+
+{% block title %}{{ page.title }}{% endblock %}
+
+{% block content %}
+{% call render_message_card({404: "search", 410: "clock", 503: "clock"}.get(page.status_code, "alert"), page.title, page.message) %}
+{% if typed_values %}
+<div class="inset stack tight">
+  <h2 class="label">Copy what you typed</h2>
+  {% for name, value in typed_values.items() %}
+  <label class="field strong">{{ name | replace("_", " ") | capitalize }}<textarea class="control" readonly>{{ value }}</textarea></label>
+  {% endfor %}
+</div>
+{% endif %}
+{% if page.status_code == 401 %}
+<a class="button" href="/console/sign-in">Sign in</a>
+{% elif page.status_code == 410 %}
+<a class="button" href="/console/forgot-password">Get a new link</a>
+{% else %}
+{% if page.status_code == 413 %}<p class="secondary">Use your browser’s Back button to return to the form.</p>{% endif %}
+<a class="button" href="/console/">Go to editions</a>
+{% endif %}
+{% endcall %}
+{% endblock %}

@@ -1,0 +1,135 @@
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+
+from firstchai.editions.enums import EditionStatus, Market
+from firstchai_dev.stand_ins.exchange_files import (
+    render_bse_indices,
+    render_nse_bundle,
+    render_nse_indices,
+)
+from tests.clock import TODAY, YESTERDAY
+from tests.factories.editions import build_mover, create_correction, create_edition
+from tests.factories.markets import NIFTY, SENSEX, build_stock
+from tests.pages import get_field_errors, get_form_values, submit_form
+
+UPLOAD_URL = f"/console/editions/{TODAY}/upload"
+NOTE = "The closes now come from the exchange’s file."
+NIFTY_FILE = render_nse_indices(YESTERDAY, NIFTY)
+
+
+def upload_file(client, content=NIFTY_FILE, **overrides):
+    values = {"file_format": "nse-indices", "note": NOTE} | overrides
+    return submit_form(client, client.get(UPLOAD_URL), files={"file": content}, **values)
+
+
+def upload_movers(client, *stocks):
+    upload_file(client, render_nse_bundle(YESTERDAY, NIFTY, stocks), file_format="nse-bundle")
+
+
+def test_upload_replaces_a_close_as_a_correction(editor_client, edition):
+    upload_file(editor_client)
+
+    [correction] = edition.corrections
+    assert (edition.status, correction.note) == (EditionStatus.CORRECTED, NOTE)
+    assert edition.market_closes[0].close == Decimal("23870.40")
+    assert correction.previous_values["Nifty 50 close"] == "27018.35"
+
+
+def test_undated_file_adds_a_missing_close(editor_client, edition):
+    content = render_bse_indices(SENSEX)
+    upload_file(editor_client, content, file_format="bse-indices", trading_date=str(YESTERDAY))
+    assert [str(close.close) for close in edition.list_market_closes()] == ["80412.35", "27018.35"]
+
+
+def test_uploaded_file_is_kept_as_the_figures_source(editor_client, edition):
+    upload_file(editor_client)
+
+    response = editor_client.get(edition.market_closes[0].source_url)
+
+    assert response.content == NIFTY_FILE
+    assert response.headers["content-disposition"].startswith("attachment;")
+
+
+def test_file_saved_by_a_spreadsheet_gives_the_same_figures(editor_client, edition):
+    text = NIFTY_FILE.decode().replace("23870.40", '"23,870.4"').replace("07-01-2027", "7-Jan-27")
+
+    upload_file(editor_client, "\r\n".join(text.splitlines()).encode("utf-8-sig"))
+
+    [close] = edition.market_closes
+    assert (str(close.close), str(close.change_pct)) == ("23870.40", "-0.54")
+
+
+@pytest.mark.parametrize(
+    ("content", "expected"),
+    [
+        (b"", "The file is empty."),
+        (b"<html></html>", "The file is an HTML page, not nse-indices data."),
+        (bytes(5 * 1024**2), "The file exceeds the limit of 4194304 bytes."),
+        (
+            render_nse_indices(YESTERDAY - timedelta(days=1), NIFTY),
+            "The file is for 2027-01-06, but this brief already has figures for 2027-01-07.",
+        ),
+    ],
+    ids=["empty", "html", "oversized", "older"],
+)
+def test_refused_file_names_the_cause_and_keeps_the_note(editor_client, edition, content, expected):
+    response = upload_file(editor_client, content)
+
+    assert get_field_errors(response) == {"file": expected}
+    assert get_form_values(response)["note"] == NOTE
+
+
+def test_form_without_a_file_is_refused(editor_client, edition):
+    response = submit_form(editor_client, editor_client.get(UPLOAD_URL), note=NOTE)
+    assert get_field_errors(response) == {"file": "Choose a file."}
+
+
+def test_unknown_format_is_refused(editor_client, edition):
+    assert list(get_field_errors(upload_file(editor_client, file_format="lse"))) == ["file_format"]
+
+
+def test_upload_without_a_note_changes_and_stores_nothing(editor_client, edition, settings):
+    upload_file(editor_client, note="")
+
+    assert edition.market_closes[0].close == Decimal("27018.35")
+    assert list(settings.media_directory.glob("uploads/*")) == []
+
+
+def test_upload_from_a_stale_page_is_refused(editor_client, edition, session):
+    page = editor_client.get(UPLOAD_URL)
+    create_correction(session, edition, story_id=None)
+
+    response = submit_form(editor_client, page, files={"file": NIFTY_FILE}, note=NOTE)
+
+    assert response.status_code == 409
+
+
+def test_upload_replaces_only_its_own_markets_movers(editor_client, session):
+    movers = [build_mover(YESTERDAY), build_mover(YESTERDAY, market=Market.US, ticker="LRKS")]
+    edition = create_edition(session, movers=movers)
+
+    upload_movers(editor_client, build_stock("KOSI", "-1.75"))
+
+    assert [mover.ticker for mover in edition.movers] == ["KOSI", "LRKS"]
+
+
+@pytest.mark.parametrize(
+    ("change_pct", "expected"),
+    [("2.50", "December sales rose 31%."), ("-2.50", "No clear reason reported.")],
+)
+def test_mover_keeps_its_reason_only_in_the_same_direction(
+    editor_client, edition, change_pct, expected
+):
+    upload_movers(editor_client, build_stock("NARMADA", change_pct))
+
+    [mover] = edition.movers
+    assert (str(mover.change_pct), mover.reason) == (change_pct, expected)
+
+
+def test_mover_that_loses_its_reason_loses_its_source(editor_client, edition):
+    upload_movers(editor_client, build_stock("NARMADA", "-2.50"))
+
+    [mover] = edition.movers
+    assert (mover.source_name, mover.source_url, mover.source_text) == (None, None, None)
