@@ -19,9 +19,14 @@ _URGING = _load_alternation("urging_phrases")
 _OBLIGATION = _load_alternation("obligation_phrases")
 _GAP = r"(?: [\w'’]+){0,2}? "
 _IMPERATIVE_START = (
-    r"(?:^|[:;—–] ?|\bso |^(?:if|for|with|given) [^,]{1,80}, )(?:just |do not |don['’]t )?"
+    r"(?:^|[:;—–] ?|\. |\bso |^(?:if|for|with|given) [^,]{1,80}, )(?:just |do not |don['’]t )?"
 )
-_NOT_IMPERATIVE = r"(?<!ing)(?! (?:or|and|ratings?|calls?|orders?|side|polls?|now,? pay|of)\b)"
+_NOUN_SUFFIX = (
+    r" (?:or|of|for|from|by|towards?|could|may|will|would|is|was|has|gives|shows|signals"
+    r"|ratings?|calls?|orders?|side|polls?|now,? pay)\b"
+)
+# "Invest in gold" is an instruction, but "Increase in gold prices" and "Buying in gold" are not.
+_IMPERATIVE = rf"(?:{_TRADE}|{_ACTION}(?! (?:in|to)\b))(?<!ing)(?!{_NOUN_SUFFIX})"
 
 _ADVICE_PATTERN = re.compile(
     rf"{_load_alternation('tips')}|{_INVESTOR}(?: \S+){{0,6}}? {_OBLIGATION}{_GAP}{_ACTION}"
@@ -33,7 +38,7 @@ _ADVICE_PATTERN = re.compile(
 # they count only when their sentence names a security.
 _INSTRUCTION_PATTERN = re.compile(
     rf"(?:{_URGING}|\byou {_OBLIGATION}){_GAP}{_ACTION}"
-    rf"|{_IMPERATIVE_START}{_ACTION}{_NOT_IMPERATIVE}",
+    rf"|{_IMPERATIVE_START}(?:consider {_ACTION}|{_IMPERATIVE})",
     re.IGNORECASE,
 )
 _SECURITY_PATTERN = re.compile(

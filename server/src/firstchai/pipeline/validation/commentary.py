@@ -17,9 +17,10 @@ _SELF_REFERENCES = (
     r"|could|do|don['’]t|did|will|would|hope|think|believe|kept|left|need|apologi[sz]e|\w+ed))\b",
 )
 _INPUT_REFERENCES = (
-    rf"\b(?:provided|supplied|given|above|available|truncated) {_INPUT}\b(?! (?:code|messages?))",
-    rf"\bthe (?:{_INPUT}|information|content) (?:you |was )?(?:provided|supplied|given|above)\b"
-    r"(?! (?:by|to)\b)",
+    rf"\b(?:provided|supplied|given|above|available|truncated|partial) {_INPUT}\b"
+    r"(?! (?:code|messages?))",
+    rf"\bthe (?:{_INPUT}|information|content|context|material|report) (?:you |was )?"
+    r"(?:provided|supplied|shared|given|above)\b(?! (?:by|to|with|an?|the|no)\b)",
     r"\b(?:the|this) (?:source (?:text|article)|excerpt|snippet|provided information)\b",
     rf"\b(?:the|this) (?:original )?{_INPUT} (?:(?:does|did)(?: not|n['’]t)|(?:gives|has|offers"
     r"|provides|contains|makes) no|cuts? off|ends|(?:is|was|appears) (?:truncated|cut|incomplete))",
@@ -28,7 +29,7 @@ _INPUT_REFERENCES = (
 )
 _OUTPUT_REFERENCES = (
     rf"\b(?:here|below)(?: is| are|['’]s) (?:an?|the|your|my) (?:[\w,-]+ ){{0,3}}{_OUTPUT}\b",
-    r"\bthis (?:summary|takeaway|rewrite)\b",
+    r"\bthis (?:summary|takeaway|rewrite)\b|\bsummary (?:is |was )?(?:based|generated|written)\b",
     rf"^\W?(?:(?:revised|final|editor['’]s) )?(?:{_OUTPUT}|note|disclaimer|assistant|output) ?:",
     r"\b(?:word|character) count\b|\(\d+ (?:words|characters)\)|\bknowledge cut-?off\b",
     r"\b(?:fit|meet|within|under) the (?:[\w-]+ )?(?:\d+-)?(?:word|character|length) limit\b",

@@ -10,7 +10,7 @@ from firstchai.pipeline.validation.words import split_keys
 # an apostrophe, so it must be closed, and within a bounded distance.
 QUOTATION_PATTERN = re.compile(
     r"(?:[“«]|(?<!\w)\")[^\"“”»\n]+[\"”»]?"
-    r"|(?<![\w.])['‘](?!\d\ds?\b|\s)(?:[^'‘’\n]|(?<=\w)['’](?=\w)){1,400}+['’](?!\w)"
+    r"|(?<![\w.])['‘](?!\d\ds?\b|\s)(?:[^'‘’\n]|(?<=\w)['’](?=\w)){1,400}['’](?!\w)"
 )
 _OMISSION_PATTERN = re.compile(r"\.\s?\.\s?\.|…|\[[^\[\]]*\]")
 _QUOTATION_MARKS = "\"“”«»'‘’"

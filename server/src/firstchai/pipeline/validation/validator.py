@@ -5,7 +5,7 @@ from firstchai.pipeline.validation.commentary import check_commentary
 from firstchai.pipeline.validation.copying import check_copying
 from firstchai.pipeline.validation.directions import check_directions
 from firstchai.pipeline.validation.figures import check_figures
-from firstchai.pipeline.validation.lengths import check_lengths
+from firstchai.pipeline.validation.lengths import check_input_sizes, check_story_lengths
 from firstchai.pipeline.validation.markdown import strip_markdown
 from firstchai.pipeline.validation.names import check_names
 from firstchai.pipeline.validation.quotations import check_quotations
@@ -14,18 +14,24 @@ from firstchai.pipeline.validation.violation import Violation, ViolationKind
 __all__ = ["Violation", "ViolationKind", "validate_story", "validate_text"]
 
 
+# Wire copy carries soft hyphens and zero-width characters, which would split figures and names.
+_INVISIBLE_CHARACTERS = str.maketrans("", "", "\u00ad\u200b\u200c\u200d\u2060\ufeff")
+
+
 def validate_text(text: str, *, source_text: str, source_name: str) -> list[Violation]:
     """Return the distinct violations in text, which is plain or Markdown."""
-    plain_text = strip_markdown(text)
-    attributed_source = f"{source_text}\n{source_name}"
+    if size_violations := list(check_input_sizes(text, source_text)):
+        return size_violations
+    plain_text = strip_markdown(text.translate(_INVISIBLE_CHARACTERS))
+    source = f"{source_text}\n{source_name}".translate(_INVISIBLE_CHARACTERS)
     violations = [
-        *check_figures(plain_text, attributed_source),
-        *check_names(plain_text, attributed_source),
-        *check_quotations(plain_text, attributed_source),
-        *check_directions(plain_text, source_text),
+        *check_figures(plain_text, source),
+        *check_names(plain_text, source),
+        *check_quotations(plain_text, source),
+        *check_directions(plain_text, source),
         *check_advice(plain_text),
         *check_commentary(plain_text),
-        *check_copying(plain_text, source_text),
+        *check_copying(plain_text, source),
     ]
     return list(dict.fromkeys(violations))
 
@@ -35,6 +41,6 @@ def validate_story(
 ) -> list[Violation]:
     text = f"{headline}\n{summary}\n{takeaway}"
     return [
-        *check_lengths(headline=headline, summary=summary, takeaway=takeaway),
+        *check_story_lengths(headline=headline, summary=summary, takeaway=takeaway),
         *validate_text(text, source_text=source_text, source_name=source_name),
     ]

@@ -7,17 +7,19 @@ from typing import NamedTuple
 
 import simplemma
 
-from firstchai.pipeline.validation.vocabulary import load_terms
+from firstchai.pipeline.validation.vocabulary import build_alternation, load_terms
 
 FUNCTION_WORDS = load_terms("words", "function_words")
 
-_ABBREVIATIONS = load_terms("words", "abbreviations")
+_ABBREVIATION_PATTERN = re.compile(
+    rf"\b(?:[A-Z]|{build_alternation(load_terms('words', 'abbreviations'))})\.\Z"
+)
 _WORD_CACHE_SIZE = 50_000
 _WORD_PATTERN = re.compile(
     r"(?P<stem>(?:[A-Z]\.){2,6}|\d+(?:[.,]\d+)*|[^\W\d_]+(?:&[^\W\d_]+|['’]t\b)?)"
     r"(?:['’](?:s|d|m|ll|re|ve)\b)?"
 )
-_SENTENCE_END_PATTERN = re.compile(r"[.!?…][\"'”’)]{0,3}(?=\s)|\n")
+_SENTENCE_END_PATTERN = re.compile(r"[.!?…][\"'”’)]{0,3}(?=\s(?![a-z]))|\n")
 
 
 class Word(NamedTuple):
@@ -52,17 +54,11 @@ def split_sentences(text: str) -> list[str]:
     sentences = []
     start = 0
     for match in _SENTENCE_END_PATTERN.finditer(text):
-        if match[0] != "." or not _is_abbreviation_end(text, match.start()):
+        if not _ABBREVIATION_PATTERN.search(get_preceding_text(text, match.end())):
             sentences.append(text[start : match.end()].strip())
             start = match.end()
     sentences.append(text[start:].strip())
     return [sentence for sentence in sentences if sentence]
-
-
-def _is_abbreviation_end(text: str, index: int) -> bool:
-    last_word = re.split(r"[\s.(]", get_preceding_text(text, index))[-1]
-    is_initial = len(last_word) == 1 and last_word.isupper()
-    return is_initial or last_word.lower() in _ABBREVIATIONS
 
 
 def get_preceding_text(text: str, index: int) -> str:
@@ -72,7 +68,8 @@ def get_preceding_text(text: str, index: int) -> str:
 
 @lru_cache(maxsize=_WORD_CACHE_SIZE)
 def get_lemma(key: str) -> str:
-    return simplemma.lemmatize(key, lang="en").lower()
+    # The dictionary reads the abbreviations "Rs" and "US" as forms of "r" and "we".
+    return simplemma.lemmatize(key, lang="en").lower() if len(key) > 2 else key
 
 
 def is_common_word(key: str) -> bool:

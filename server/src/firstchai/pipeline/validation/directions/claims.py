@@ -7,7 +7,7 @@ from itertools import dropwhile, islice, takewhile
 
 from firstchai.pipeline.validation.directions.terms import Direction, Term, find_terms
 from firstchai.pipeline.validation.figures import extract_figures
-from firstchai.pipeline.validation.vocabulary import build_alternation, load_terms
+from firstchai.pipeline.validation.vocabulary import build_alternation, load_term_table, load_terms
 from firstchai.pipeline.validation.words import (
     FUNCTION_WORDS,
     Word,
@@ -17,7 +17,12 @@ from firstchai.pipeline.validation.words import (
 )
 
 _NEGATIONS = load_terms("directions", "negations")
-_HEDGES = load_terms("directions", "hedges")
+_REVERSALS = load_terms("directions", "reversals")
+_MEASURES = load_term_table("directions", "measures")
+_CONCEPTS = load_term_table("directions", "synonyms") | _MEASURES
+_HEDGE_PATTERN = re.compile(
+    rf"\b(?!May\b)(?i:{build_alternation(load_terms('directions', 'hedges'))})\b"
+)
 _LINKING_WORDS = load_terms("directions", "linking_words")
 _GENERIC_SUBJECTS = load_terms("directions", "generic_subjects")
 _CLAUSE_SEPARATOR_PATTERN = re.compile(
@@ -39,25 +44,37 @@ class Claim:
     """Lemmas of the noun phrases next to the term."""
     context: frozenset[str]
     """Lemmas of all content words near the term."""
+    measure: str | None
+    """What moved, such as "revenue", when the clause names it."""
     is_hypothetical: bool
 
 
 def extract_claims(text: str) -> Iterator[Claim]:
     for sentence in split_sentences(text):
-        is_hypothetical = not _HEDGES.isdisjoint(sentence.replace("May", "").lower().split())
+        is_hypothetical = bool(_HEDGE_PATTERN.search(sentence))
         for clause in _CLAUSE_SEPARATOR_PATTERN.split(sentence):
             words = split_words(clause)
             for term in find_terms(words):
-                before = words[max(0, term.start_index - _NEGATION_WORD_COUNT) : term.start_index]
-                if _NEGATIONS.isdisjoint(get_lemma(word.key) for word in before):
+                if not _is_negated(_get_words_before(term, words)):
                     yield _create_claim(term, words, clause, is_hypothetical=is_hypothetical)
 
 
+def _get_words_before(term: Term, words: list[Word]) -> list[Word]:
+    return words[max(0, term.start_index - _CONTEXT_WORD_COUNT) : term.start_index]
+
+
+def _is_negated(words_before: list[Word]) -> bool:
+    lemmas = [get_lemma(word.key) for word in words_before]
+    is_denied = not _NEGATIONS.isdisjoint(lemmas[-_NEGATION_WORD_COUNT:])
+    return is_denied or not _REVERSALS.isdisjoint(lemmas)
+
+
 def _create_claim(term: Term, words: list[Word], clause: str, *, is_hypothetical: bool) -> Claim:
-    before = words[max(0, term.start_index - _CONTEXT_WORD_COUNT) : term.start_index]
+    before = _get_words_before(term, words)
     term_words = words[term.start_index : term.end_index]
     after = words[term.end_index : term.end_index + _CONTEXT_WORD_COUNT]
     excerpt = _get_text(clause, [*before, *term_words, *after])
+    context = _select_content_lemmas([*before, *after])
     # Words beyond a neighbouring term on the same axis belong to that term.
     axis = term.direction.axis
     previous_ends = [
@@ -66,14 +83,17 @@ def _create_claim(term: Term, words: list[Word], clause: str, *, is_hypothetical
     next_starts = [other.start_index for other in find_terms(after) if other.direction.axis == axis]
     before = before[max(previous_ends, default=0) :]
     after = after[: min(next_starts, default=len(after))]
+    object_lemmas = _find_object(after)
+    nearest_first = [*sorted(object_lemmas), *map(_get_concept, reversed(before))]
     return Claim(
         direction=term.direction,
         term=_get_text(clause, term_words),
         excerpt=excerpt,
         figures=_find_amounts(clause, _take_conjunct(after))
         or _find_amounts(clause, _take_conjunct(reversed(before[-6:]))[::-1]),
-        subject=_find_noun_phrase(reversed(before)) | _find_object(after),
-        context=_select_content_lemmas([*before, *after]),
+        subject=_find_noun_phrase(reversed(before)) | object_lemmas,
+        context=context,
+        measure=next((lemma for lemma in nearest_first if lemma in _MEASURES), None),
         is_hypothetical=is_hypothetical,
     )
 
@@ -114,5 +134,11 @@ def _is_content_word(word: Word) -> bool:
 
 
 def _select_content_lemmas(words: Iterable[Word]) -> frozenset[str]:
-    lemmas = frozenset(get_lemma(word.key) for word in words if _is_content_word(word))
+    lemmas = frozenset(_get_concept(word) for word in words if _is_content_word(word))
     return lemmas - _GENERIC_SUBJECTS
+
+
+def _get_concept(word: Word) -> str:
+    """Return the word's lemma, or the name that its synonyms share."""
+    lemma = get_lemma(word.key)
+    return _CONCEPTS.get(word.key) or _CONCEPTS.get(lemma, lemma)

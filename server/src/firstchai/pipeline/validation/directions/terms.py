@@ -35,7 +35,8 @@ def find_terms(words: Sequence[Word]) -> Iterator[Term]:
     index = 0
     while index < len(words):
         phrase = _match_longest_phrase(words[index : index + _MAX_PHRASE_WORDS])
-        end_index = index + (len(phrase.split()) if phrase else 1)
+        # The number in "added 3%" is the claim's figure, not part of the term.
+        end_index = index + (len(phrase.removesuffix("#").split()) if phrase else 1)
         if phrase and (direction := _DIRECTIONS[phrase]):
             yield Term(direction, index, end_index)
         index = end_index
@@ -44,7 +45,7 @@ def find_terms(words: Sequence[Word]) -> Iterator[Term]:
 def _match_longest_phrase(words: Sequence[Word]) -> str | None:
     if words[0].key not in _FIRST_WORDS and get_lemma(words[0].key) not in _FIRST_WORDS:
         return None
-    keys = [word.key for word in words]
+    keys = ["#" if word.key[0].isdigit() else word.key for word in words]
     for length in range(len(keys), 0, -1):
         for phrase in (" ".join(keys[:length]), " ".join(map(get_lemma, keys[:length]))):
             if phrase in _DIRECTIONS:

@@ -11,7 +11,9 @@ from firstchai.pipeline.validation.figures.proportions import extract_proportion
 _MASK = "#"
 # Each replacement is one character, so offsets stay valid in the original text.
 _PLAIN_SEPARATORS = str.maketrans("\u00a0\u2009\u202f\t\u2010\u2011\u2212", "    ---")
-_FIXED_EXPRESSION_PATTERN = re.compile(r"\b(?:Nifty[ -]50|24[/x]7)\b(?![.,]\d)", re.IGNORECASE)
+_FIXED_EXPRESSION_PATTERN = re.compile(
+    r"\b(?:Nifty[ -]?50|24[/x]7|[BCDP]2[BCMP])\b(?![.,]\d)", re.IGNORECASE
+)
 
 
 def extract_figures(text: str) -> list[Figure]:

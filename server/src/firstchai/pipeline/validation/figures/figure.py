@@ -27,7 +27,7 @@ class Figure:
     qualifier: Qualifier | None = None
     noun: str | None = None
     """The lemma of what the figure counts."""
-    implied_unit: str | None = None
-    """The unit that the context gives a bare number: "the rupee closed at 88.75"."""
+    implied_figure: "Figure | None" = None
+    """A bare number read with the unit that its context gives: "the rupee closed at 88.75"."""
     is_inferable: bool = False
     """A writer can derive it from a source that never states it: "the two banks", "doubled"."""

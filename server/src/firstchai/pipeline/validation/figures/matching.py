@@ -22,10 +22,12 @@ _MAX_RELATIVE_ERRORS = {
 
 def is_figure_supported(figure: Figure, source_figure: Figure) -> bool:
     """Return whether figure equals source_figure or rounds it honestly, in the same unit."""
-    if "ordinal" in (figure.unit, source_figure.unit):
-        return _get_position(figure) == _get_position(source_figure)
+    if source_figure.implied_figure and figure.unit == source_figure.implied_figure.unit:
+        source_figure = source_figure.implied_figure
+    if figure.implied_figure and source_figure.unit == figure.implied_figure.unit:
+        figure = figure.implied_figure
     if not _has_compatible_unit(figure, source_figure):
-        return False
+        return _omits_unit_of(figure, source_figure) or _omits_unit_of(source_figure, figure)
     if figure.value == source_figure.value:
         return not has_opposite_bound(figure, source_figure)
     return _is_rounded_from(figure, source_figure)
@@ -42,19 +44,17 @@ def has_opposite_bound(figure: Figure, source_figure: Figure) -> bool:
     )
 
 
-def _get_position(figure: Figure) -> Decimal | None:
-    """Return 3 for both "a third straight week" and "three straight weeks"."""
-    if figure.unit in _DURATION_UNITS:
-        return figure.number
-    return figure.value if figure.unit in ("ordinal", NO_UNIT) else None
+def _omits_unit_of(figure: Figure, other: Figure) -> bool:
+    """Match "three weeks" with "a third week", and with "from eight weeks to three"."""
+    if figure.unit == "ordinal" and other.unit == NO_UNIT:
+        return figure.value == other.value
+    is_bare = figure.unit == "ordinal" or (figure.unit == NO_UNIT and figure.noun is None)
+    return is_bare and other.unit in (*_DURATION_UNITS, "multiple") and figure.value == other.number
 
 
 def _has_compatible_unit(figure: Figure, source_figure: Figure) -> bool:
-    return (
-        figure.unit in (source_figure.unit, source_figure.implied_unit)
-        or figure.implied_unit == source_figure.unit
-        or {figure.unit, source_figure.unit} in _INTERCHANGEABLE_UNITS
-    )
+    units = {figure.unit, source_figure.unit}
+    return len(units) == 1 or units in _INTERCHANGEABLE_UNITS
 
 
 def _is_rounded_from(figure: Figure, source_figure: Figure) -> bool:
@@ -63,14 +63,11 @@ def _is_rounded_from(figure: Figure, source_figure: Figure) -> bool:
     error = figure.value - source_figure.value
     if abs(error) > source_figure.value * _MAX_RELATIVE_ERRORS[figure.qualifier]:
         return False
-    source_step = _get_rounding_step(source_figure.value, source_figure.precision)
-    if source_figure.qualifier and source_step > source_figure.precision:
+    if get_rounding_step(source_figure) > source_figure.precision:
         return False  # The source has already rounded it.
-    step = _get_rounding_step(figure.value, figure.precision)
+    step = get_rounding_step(figure)
     match figure.qualifier:
-        case None:
-            return abs(error) <= figure.precision / 2
-        case Qualifier.ABOUT:
+        case None | Qualifier.ABOUT:
             return abs(error) <= step / 2
         case Qualifier.ABOVE:
             return -step < error < 0
@@ -78,7 +75,9 @@ def _is_rounded_from(figure: Figure, source_figure: Figure) -> bool:
             return 0 < error < step
 
 
-def _get_rounding_step(value: Decimal, precision: Decimal) -> Decimal:
-    """Return the value of the last non-zero digit's position: 100 for 8,400."""
-    digits = str(int(value / precision))
-    return precision.scaleb(len(digits) - len(digits.rstrip("0")))
+def get_rounding_step(figure: Figure) -> Decimal:
+    """Return 100 for "about 8,400", but 1 for "8,400": only a qualifier makes zeros inexact."""
+    if figure.precision is None or figure.qualifier is None:
+        return figure.precision or Decimal(0)
+    digits = str(int(figure.value / figure.precision))
+    return figure.precision.scaleb(len(digits) - len(digits.rstrip("0")))

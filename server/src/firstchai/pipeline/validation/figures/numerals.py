@@ -18,19 +18,23 @@ CARDINALS: dict[str, int] = {num2words(n): n for n in (*range(20), *range(20, 10
 _ONES = build_alternation(word for word, value in CARDINALS.items() if 0 < value < 10)
 _TENS = build_alternation(word for word, value in CARDINALS.items() if value >= 20)
 _BELOW_HUNDRED = rf"(?:{_TENS}[ -]{_ONES}|{build_alternation(CARDINALS)})"
-DIGITS_REGEX = r"(?:\d{1,3}(?:,\d{2,3}){0,8},\d{3}(?!\d)|\d{1,27})(?:\.\d{1,12})?"
+DIGITS_REGEX = r"(?:\d{1,3}(?:,\d{2,3}){0,8},\d{3}(?!\d)|\d{1,27})(?:\.\d{1,12})?|(?<!\S)\.\d{1,12}"
 NUMBER_WORDS_REGEX = (
     rf"(?:{_ONES} hundred (?:and )?)?{_BELOW_HUNDRED}(?:[ -]and[ -]a[ -]half)?(?=\b|fold)"
 )
 
 _QUALIFIERS = load_term_table("figures", "qualifiers")
 _QUALIFIER_PATTERN = re.compile(rf"(?<!\w)({build_alternation(_QUALIFIERS)}) ?(?:an? )?$")
-_WORD_VALUES = {**CARDINALS, "half": Decimal("0.5"), "quarter": Decimal("0.25")}
+_WORD_VALUES: dict[str, int | Decimal] = {
+    **CARDINALS,
+    "half": Decimal("0.5"),
+    "quarter": Decimal("0.25"),
+}
 
 
 def parse_number(text: str) -> Decimal:
     """Parse "1,20,000.5", "two hundred and five", "half a" or "a"."""
-    if text[0].isdigit():
+    if text[-1].isdigit():
         return Decimal(text.replace(",", ""))
     if text.lower() == "a":
         return Decimal(1)

@@ -23,6 +23,8 @@ from firstchai.pipeline.validation.words import (
 
 _MIN_TITLE_CASE_COMMON_WORDS = 2
 _CLAUSE_START_PATTERN = re.compile(r"(?:[:;|—–.]\s*|\s-\s|[\"“‘(\[]|(?<!\w)')$")
+# A name does not continue after "U.S.", where a new sentence may start.
+_WORD_GAP_PATTERN = re.compile(r"(?<!\.)\s(?:& )?")
 _COMMON_SUFFIX_PATTERN = re.compile(r"...(?:i[sz](?:ation|ed|ing)|maker|ability|ness|ally)s?$")
 _PERSON_CUE_PATTERN = re.compile(
     r"['’]s\b| (?:said|says|told|added|adds|argue[sd]|wrote|writes|believes|thinks|expects"
@@ -64,7 +66,7 @@ def is_generic_term(word: Word) -> bool:
 
 
 def _is_title_case(words: list[Word]) -> bool:
-    content_words = [word for word in words if len(word.key) > 3 and word.key not in FUNCTION_WORDS]
+    content_words = [word for word in words if len(word.key) > 2 and word.key not in FUNCTION_WORDS]
     if any(word.text.islower() for word in content_words):
         return False
     common_words = [word for word in words if word.text.istitle() and is_common_word(word.key)]
@@ -74,7 +76,7 @@ def _is_title_case(words: list[Word]) -> bool:
 def _group_adjacent_words(words: list[Word], sentence: str) -> list[list[Word]]:
     runs: list[list[Word]] = []
     for word in words:
-        if runs and sentence[runs[-1][-1].end : word.start] in (" ", "\u00a0", " & "):
+        if runs and _WORD_GAP_PATTERN.fullmatch(sentence, runs[-1][-1].end, word.start):
             runs[-1].append(word)
         else:
             runs.append([word])

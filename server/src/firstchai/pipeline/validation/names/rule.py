@@ -35,7 +35,7 @@ def check_names(text: str, source_text: str) -> Iterator[Violation]:
 def _has_alias_in_source(phrase: Sequence[Word], source: SourceIndex) -> bool:
     """Return whether the source has phrase in another form: acronym, demonym or other spacing."""
     key = " ".join(word.key for word in phrase)
-    aliases = SUPPORTING_PHRASES.get(key) or SUPPORTING_PHRASES.get(key.removesuffix("s"), ())
+    aliases = SUPPORTING_PHRASES.get(key) or SUPPORTING_PHRASES.get(key.removesuffix("s")) or ()
     if key in GENERIC_TERMS or any(source.contains_phrase(alias) for alias in aliases):
         return True
     if len(phrase) > 1:

@@ -57,8 +57,8 @@ class SourceIndex:
 
     def contains_phrase(self, phrase: str) -> bool:
         """Return whether the source has the normalised phrase, in the singular or the plural."""
-        if phrase in KNOWN_NAMES:
-            # The pronoun "us" and the fruit "apple" support no name.
+        if phrase in KNOWN_NAMES or phrase == "may":
+            # In lower case, "us", "apple" and "may" support no name.
             return not self.capitalised_keys.isdisjoint((phrase, f"{phrase}s"))
         forms = (phrase, f"{phrase}s", phrase.removesuffix("s"))
         if " " not in phrase:

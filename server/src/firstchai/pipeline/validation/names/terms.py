@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 
+from firstchai.pipeline.validation.figures.ordinals import ORDINALS
 from firstchai.pipeline.validation.vocabulary import load_vocabulary, split_terms
 from firstchai.pipeline.validation.words import split_keys
 
@@ -21,7 +22,7 @@ def _build_supporting_phrases() -> dict[str, frozenset[str]]:
     return supporting_phrases
 
 
-GENERIC_TERMS = _parse_phrases([_VOCABULARY["generic_terms"]])
+GENERIC_TERMS = _parse_phrases([_VOCABULARY["generic_terms"], *ORDINALS])
 LEGAL_SUFFIXES = _parse_phrases([_VOCABULARY["legal_suffixes"]])
 TITLES = _parse_phrases([_VOCABULARY["titles"]])
 EXTRA_COMMON_WORDS = _parse_phrases([_VOCABULARY["extra_common_words"]])
