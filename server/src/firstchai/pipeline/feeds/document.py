@@ -5,12 +5,14 @@ import re
 from lxml import etree
 
 MAX_NESTING_DEPTH = 100
-MAX_ELEMENT_COUNT = 200_000
+MAX_TAG_COUNT = 200_000
+# feedparser's time is quadratic in an element's attributes, and in blank lines before the root.
+MAX_ATTRIBUTE_COUNT = 100
+MAX_PROLOG_BYTES = 4096
 ROOT_NAMES = ("rss", "feed", "rdf")
 HTML_START_PATTERN = re.compile(rb"(<\?xml[^>]*>)?\s*<(!doctype\s+)?html", re.IGNORECASE)
-CDATA_OR_BARE_AMPERSAND_PATTERN = re.compile(
-    rb"(<!\[CDATA\[.*?(?:\]\]>|\Z))|&(?!#?\w+;)", re.DOTALL
-)
+CDATA_PATTERN = re.compile(rb"(<!\[CDATA\[.*?(?:\]\]>|\Z))", re.DOTALL)
+CDATA_OR_BARE_AMPERSAND_PATTERN = re.compile(CDATA_PATTERN.pattern + rb"|&(?!#?\w+;)", re.DOTALL)
 
 
 class FeedFormatError(Exception):
@@ -30,6 +32,10 @@ def parse_document(content: bytes) -> etree._Element:
         raise FeedFormatError("expected an RSS or Atom feed, found an HTML page")
     if b"<!ENTITY" in content:
         raise FeedFormatError("the feed declares XML entities, which are not allowed")
+    markup = CDATA_PATTERN.sub(b"", content)
+    if markup.count(b"<") > MAX_TAG_COUNT:
+        raise FeedFormatError(f"the feed has more than {MAX_TAG_COUNT} tags")
+
     root = etree.fromstring(content, etree.XMLParser(recover=True, resolve_entities=False))
     if root is None:
         raise FeedFormatError("expected an RSS or Atom feed, found no XML element")
@@ -38,10 +44,16 @@ def parse_document(content: bytes) -> etree._Element:
         raise FeedFormatError(
             f"expected an RSS or Atom feed, found the root element <{root_name[:40]}>"
         )
+    if not re.search(rf"</(\w+:)?{root_name}\s*>".encode(), markup, re.IGNORECASE):
+        raise FeedFormatError(f"the feed is truncated: the closing </{root_name}> tag is missing")
+    _check_structure_limits(root, content)
+    return root
+
+
+def _check_structure_limits(root: etree._Element, content: bytes) -> None:
     if root.xpath(f"boolean({'/*' * (MAX_NESTING_DEPTH + 1)})"):
         raise FeedFormatError(f"the feed is nested more than {MAX_NESTING_DEPTH} elements deep")
-    if root.xpath("count(//*)") > MAX_ELEMENT_COUNT:
-        raise FeedFormatError(f"the feed has more than {MAX_ELEMENT_COUNT} elements")
-    if not re.search(rf"</(\w+:)?{root_name}\s*>".encode(), content, re.IGNORECASE):
-        raise FeedFormatError(f"the feed is truncated: the closing </{root_name}> tag is missing")
-    return root
+    if root.xpath(f"boolean(//*[count(@*) > {MAX_ATTRIBUTE_COUNT}])"):
+        raise FeedFormatError(f"an element has more than {MAX_ATTRIBUTE_COUNT} attributes")
+    if not re.search(rb"<\w", content[:MAX_PROLOG_BYTES]):
+        raise FeedFormatError(f"the feed does not start in the first {MAX_PROLOG_BYTES} bytes")

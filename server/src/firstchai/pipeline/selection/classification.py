@@ -11,6 +11,7 @@ from firstchai.pipeline.selection.topics import (
     REGION_PATTERNS,
     SECTION_DIRECTORY_PATTERNS,
     SECTION_PATTERNS,
+    is_price_move,
 )
 
 TITLE_KEYWORD_SCORE = 4
@@ -25,6 +26,8 @@ def classify_section(articles: Sequence[Article]) -> SectionId | None:
     for article in articles:
         for section_id, pattern in SECTION_PATTERNS.items():
             scores[section_id] += score_keywords(pattern, article)
+        if is_price_move(article.title):
+            scores[SectionId.STOCK_MARKET] += TITLE_KEYWORD_SCORE
         if hinted_section := article.section_hint or _find_section_in_url(article.url):
             scores[hinted_section] += HINT_SCORE
     section_id, score = scores.most_common(1)[0]
@@ -32,13 +35,10 @@ def classify_section(articles: Sequence[Article]) -> SectionId | None:
 
 
 def classify_region(article: Article) -> Region:
-    return max(
-        Region,
-        key=lambda region: (
-            score_keywords(REGION_PATTERNS[region], article),
-            region == article.region_hint,
-        ),
-    )
+    scores = Counter({article.region_hint: HINT_SCORE})
+    for region, pattern in REGION_PATTERNS.items():
+        scores[region] += score_keywords(pattern, article)
+    return scores.most_common(1)[0][0]
 
 
 def score_keywords(pattern: re.Pattern[str], article: Article) -> int:
