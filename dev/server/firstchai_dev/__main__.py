@@ -15,6 +15,8 @@ def _exit_on_signal(signal_number: int, frame: FrameType | None) -> NoReturn:
     # After Ctrl-C the parent process also sends SIGTERM, which must not interrupt the clean-up.
     for stop_signal in STOP_SIGNALS:
         signal.signal(stop_signal, signal.SIG_IGN)
+    # Stopping the stand-ins cancels their open requests, each of which would log a traceback.
+    logging.disable()
     raise SystemExit
 
 

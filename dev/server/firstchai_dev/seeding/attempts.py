@@ -29,8 +29,8 @@ def seed_attempts(runtime: Runtime, *, quiz_dates: list[date]) -> None:
         quizzes = select(Quiz).where(Quiz.edition_id.in_(quiz_dates)).order_by(Quiz.edition_id)
         for quiz in session.scalars(quizzes):
             devices = _choose_players(quiz.edition_id, today=get_ist_date(now))
-            for user in _lock_users_yet_to_play(session, devices, quiz.edition_id):
-                _play_quiz(session, user, quiz, now)
+            for device in _list_devices_yet_to_play(session, devices, quiz.edition_id):
+                _play_quiz(session, device, quiz, now)
 
 
 def _choose_players(quiz_date: date, *, today: date) -> list[Device]:
@@ -41,15 +41,17 @@ def _choose_players(quiz_date: date, *, today: date) -> list[Device]:
     return [owner, *Random(str(quiz_date)).sample(members, len(members) - ABSENT_MEMBER_COUNT)]
 
 
-def _lock_users_yet_to_play(session: Session, devices: list[Device], quiz_date: date) -> list[User]:
-    is_player = User.device_id_hash.in_([device.id_hash for device in devices])
+def _list_devices_yet_to_play(
+    session: Session, devices: list[Device], quiz_date: date
+) -> list[Device]:
+    """A member who was deleted, or moved to another device, is left out."""
     has_played = exists().where(Attempt.user_id == User.id, Attempt.quiz_date >= quiz_date)
-    users = select(User).where(is_player, ~has_played).with_for_update(key_share=True)
-    return list(session.scalars(users))
+    id_hashes = set(session.scalars(select(User.device_id_hash).where(~has_played)))
+    return [device for device in devices if device.id_hash in id_hashes]
 
 
-def _play_quiz(session: Session, user: User, quiz: Quiz, now: datetime) -> None:
-    random = Random(f"{quiz.id} {user.nickname}")
+def _play_quiz(session: Session, device: Device, quiz: Quiz, now: datetime) -> None:
+    random = Random(f"{quiz.id} {device.nickname}")
     answers = [
         question.correct_index
         if random.random() < KNOWN_ANSWER_PROBABILITY
@@ -61,4 +63,4 @@ def _play_quiz(session: Session, user: User, quiz: Quiz, now: datetime) -> None:
     )
     earliest_submitted_at = combine_ist(quiz.edition_id, EARLIEST_SUBMISSION_TIME)
     submitted_at = min(earliest_submitted_at + random.random() * SUBMISSION_WINDOW, now)
-    submit_attempt(session, user=user, submission=submission, now=submitted_at)
+    submit_attempt(session, device=device, submission=submission, now=submitted_at)
