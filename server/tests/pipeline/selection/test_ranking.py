@@ -73,3 +73,10 @@ def test_company_news_is_preferred_to_the_market_reaction():
     reaction = build_report("Shares rally as Kaveri Foods buys a dairy", age_hours=0)
 
     assert list_lead_articles([reaction, FRESH_REPORT]) == [FRESH_REPORT]
+
+
+def test_fuller_report_is_preferred_to_a_teaser_with_more_keywords():
+    teaser = build_report("Startup founder raises funding", "Text")
+    fuller = build_report("Lipi Labs finds a backer", "Text " * 120)
+
+    assert list_lead_articles([teaser, fuller]) == [fuller]

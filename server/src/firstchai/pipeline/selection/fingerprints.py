@@ -23,7 +23,8 @@ QUANTITY_TOLERANCE = 0.01
 GENERIC_TERMS = frozenset({
     "rs", "cr", "crore", "lakh", "million", "billion", "trillion", "per", "cent", "percent", "pc",
     "say", "report", "company", "firm", "new", "year", "month", "week", "today", "india", "indian",
-    "share", "stock", "market", "investor",
+    "share", "stock", "market", "investor", "up", "down", "out", "off", "make", "get", "take",
+    "next", "last",
 })  # fmt: skip
 
 CALENDAR_TERMS = frozenset(

@@ -10,13 +10,13 @@ from firstchai.pipeline.selection.keywords import compile_keywords, get_lead
 from firstchai.pipeline.selection.topics import SECTION_PATTERNS
 
 FRESHNESS_HALF_LIFE = timedelta(hours=24)
-MAX_SCORED_TEXT_LENGTH = 1000
+MAX_SCORED_TEXT_LENGTH = 600
 MAX_KEYWORD_SCORE = 10
 
 # Weights relative to freshness, which is 1 for a report published now.
 OUTLET_WEIGHT = 0.6
 RELEVANCE_WEIGHT = 0.4
-TEXT_LENGTH_WEIGHT = 0.4
+TEXT_LENGTH_WEIGHT = 0.7
 FEATURE_PENALTY = 0.5
 
 FEATURE_HEADLINE_PATTERN = compile_keywords(r"""
