@@ -92,9 +92,9 @@ def test_forms_of_one_url_are_grouped_whatever_their_headlines():
 
 def test_round_up_does_not_merge_two_events():
     titles = (
-        "Tapti Steel gets approval for IPO",
-        "Kaveri Foods gets approval for IPO",
-        "Tapti Steel, Kaveri Foods get approval for IPOs",
+        "Tapti Steel wins approval for IPO",
+        "Kaveri Foods wins approval for IPO",
+        "Tapti Steel, Kaveri Foods win approval for IPOs",
     )
 
     assert (count_events(*titles), count_events(*reversed(titles))) == (2, 2)
