@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Banner } from '@/components/ui/Banner'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { Text } from '@/components/ui/Text'
+import { strings } from '@/i18n'
+import { useServices } from '@/lib/runtime/useRuntime'
+import { showToast } from '@/lib/toast/toastStore'
+import { spacing } from '@/theme'
+
+type Props = { code: string; onDone: () => void }
+
+export function IssuedRecoveryCode({ code, onDone }: Props): ReactElement {
+  const { sharing } = useServices()
+  const { shownOnce, keepPrivate, copy, copied, done } = strings.account.recoveryCode
+  const groups = code.split('-')
+  // Spaces make a screen reader spell each group instead of pronouncing it.
+  const spelledCode = groups.map((group) => Array.from(group).join(' ')).join(', ')
+
+  function copyCode(): void {
+    sharing.copyText(code).then(
+      () => showToast(copied),
+      () => showToast(strings.common.errors.unexpected),
+    )
+  }
+
+  return (
+    <>
+      <Text color="textSecondary">{shownOnce}</Text>
+      <Card style={styles.card}>
+        <View accessible role="group" aria-label={spelledCode} style={styles.groups}>
+          {groups.map((group, index) => (
+            <Text key={index} variant="tileTitle" isScaleCapped style={styles.group}>
+              {group}
+            </Text>
+          ))}
+        </View>
+        <Button variant="text" icon="copy-outline" label={copy} onPress={copyCode} />
+      </Card>
+      <Banner icon="lock-closed-outline" message={keepPrivate} />
+      <Button label={done} onPress={onDone} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xl, paddingBottom: spacing.xs, paddingHorizontal: spacing.xs },
+  groups: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+  group: { fontSize: 19, lineHeight: 26, letterSpacing: 1 },
+})

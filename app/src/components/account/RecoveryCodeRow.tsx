@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react'
+
+import { Banner } from '@/components/ui/Banner'
+import { Button } from '@/components/ui/Button'
+import { ListRow } from '@/components/ui/ListRow'
+import { Sheet } from '@/components/ui/Sheet'
+import { Text } from '@/components/ui/Text'
+import { strings } from '@/i18n'
+import { useProfileQuery } from '@/lib/account/queries'
+import { useRecoveryCodeMutation } from '@/lib/account/recovery'
+import { getErrorMessage } from '@/lib/network/getErrorMessage'
+
+import { IssuedRecoveryCode } from './IssuedRecoveryCode'
+
+export function RecoveryCodeRow(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false)
+  const hasCode = useProfileQuery().data?.hasRecoveryCode === true
+  const mutation = useRecoveryCodeMutation()
+  const labels = strings.account.recoveryCode
+
+  function openSheet(): void {
+    if (!mutation.isPending) mutation.reset()
+    setIsOpen(true)
+  }
+
+  function closeSheet(): void {
+    setIsOpen(false)
+  }
+
+  function issueCode(): void {
+    // The previous code is revoked even if the sheet closed meanwhile, so the new one must show.
+    mutation.mutate(undefined, { onSuccess: () => setIsOpen(true) })
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="key-outline"
+        title={labels.title}
+        subtitle={hasCode ? labels.exists : labels.offer}
+        onPress={openSheet}
+      />
+      <Sheet isOpen={isOpen} onClose={closeSheet} title={labels.title}>
+        {mutation.isSuccess ? (
+          <IssuedRecoveryCode code={mutation.data} onDone={closeSheet} />
+        ) : (
+          <>
+            <Text color="textSecondary">{labels.explanation}</Text>
+            {hasCode && <Banner icon="key-outline" message={labels.replaceWarning} />}
+            {mutation.isError && (
+              <Banner
+                tone="warning"
+                icon="alert-circle-outline"
+                message={getErrorMessage(mutation.error)}
+              />
+            )}
+            <Button
+              label={hasCode ? labels.replace : labels.create}
+              onPress={issueCode}
+              isBusy={mutation.isPending}
+            />
+          </>
+        )}
+      </Sheet>
+    </>
+  )
+}
