@@ -2,6 +2,7 @@ from datetime import date, datetime, timedelta
 
 import pytest
 
+from firstchai.leagues.schemas import RankingResponse
 from tests.clock import YESTERDAY
 from tests.factories.attempts import create_daily_quizzes, get_profile, play_quizzes, post_attempt
 from tests.factories.leagues import create_league, create_member, fill_league, get_ranking
@@ -45,6 +46,14 @@ def test_ranking_describes_the_league_and_every_member(client, owner, league, me
             },
         ],
     }
+
+
+def test_ranking_matches_its_published_schema(client, owner, league):
+    post_attempt(client, create_member(client, league, "கார்த்திக்"))
+
+    ranking = get_ranking(client, owner, league)
+
+    assert RankingResponse.model_validate(ranking).model_dump(mode="json") == ranking
 
 
 def test_ranking_orders_by_score_then_duration_then_submission(client, clock, owner, league):
@@ -131,8 +140,8 @@ def test_list_ranks_each_league_separately(client, owner, member):
     assert [(row["name"], row["rank"]) for row in summaries] == [("Team A", 2), ("Team B", 1)]
 
 
-@pytest.mark.parametrize("path", ["/leagues", "/leagues/{id}/ranking"])
-def test_reads_take_three_queries(client, session, owner, executed_statements, path):
+@pytest.mark.parametrize(("path", "expected"), [("/leagues", 3), ("/leagues/{id}/ranking", 1)])
+def test_query_count_is_constant(client, session, owner, executed_statements, path, expected):
     for _ in range(3):
         league = create_league(client, owner)
         fill_league(session, league, 20)
@@ -140,7 +149,7 @@ def test_reads_take_three_queries(client, session, owner, executed_statements, p
 
     client.get(path.format(**league), headers=owner).raise_for_status()
 
-    assert len(executed_statements) == 3
+    assert len(executed_statements) == expected
 
 
 @pytest.mark.parametrize("path", ["/users/me", "/leagues", "/leagues/{id}/ranking"])

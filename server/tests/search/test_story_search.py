@@ -90,3 +90,10 @@ def test_pages_hold_each_story_once_when_an_edition_is_published_between_them(cl
 
     assert list_story_ids(first_page) + list_story_ids(last_page) == sorted(story_ids, reverse=True)
     assert (len(first_page["items"]), last_page["nextCursor"]) == (20, None)
+
+
+def test_search_reaches_beyond_the_newest_500_stories(client, session, edition):
+    for offset in range(1, 7):
+        create_edition(session, TODAY + timedelta(days=offset), stories_per_section=30)
+
+    assert list_story_ids(get_page(client, "kaveri")) == [STORY_ID]

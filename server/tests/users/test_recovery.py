@@ -7,6 +7,7 @@ import pytest
 from sqlalchemy import select
 
 from firstchai.users.push_registration import PushPlatform, PushRegistration
+from tests.clock import NOW
 from tests.concurrency import run_concurrently
 from tests.factories.attempts import create_daily_quizzes, get_profile, post_attempt
 from tests.factories.leagues import create_league
@@ -117,7 +118,9 @@ def test_old_device_loses_its_push_registration(client, session):
             token="token",
             platform=PushPlatform.IOS,
             reminder_time=time(7),
+            reminder_set_at=NOW,
             evening_teaser=True,
+            teaser_set_at=NOW,
         )
     )
     session.commit()

@@ -20,11 +20,11 @@ from firstchai.api.dependencies import RuntimeDependency
 from firstchai.errors import ApiError
 from firstchai.leagues.broadcaster import LeagueBroadcaster, Subscription
 from firstchai.leagues.errors import LeagueNotFoundError
-from firstchai.leagues.memberships import load_member_devices
+from firstchai.leagues.memberships import is_member
 from firstchai.leagues.schemas import LiveAuthenticationRequest
 from firstchai.runtime import Runtime
 from firstchai.users.device import Device, InvalidDeviceIdError, parse_device_header
-from firstchai.users.service import check_device_not_revoked
+from firstchai.users.service import find_user_id
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10.0
 APPLICATION_CLOSE_CODE_BASE = 4000
@@ -88,8 +88,8 @@ async def _receive_device(websocket: WebSocket) -> Device:
 
 def _check_membership(runtime: Runtime, league_id: UUID, device: Device) -> None:
     with runtime.begin_transaction() as session:
-        if (league_id, device.id_hash) not in load_member_devices(session, league_ids={league_id}):
-            check_device_not_revoked(session, device=device)
+        user_id = find_user_id(session, device=device)
+        if user_id is None or not is_member(session, league_id=league_id, user_id=user_id):
             raise LeagueNotFoundError
 
 

@@ -20,11 +20,9 @@ def is_member(session: Session, *, league_id: UUID, user_id: UUID) -> bool:
 
 def load_member_devices(session: Session, *, league_ids: set[UUID]) -> set[tuple[UUID, bytes]]:
     """Return (league id, device id hash) for every member of the leagues."""
-    rows = session.execute(
-        select(Membership.league_id, User.device_id_hash)
-        .join_from(Membership, User)
-        .where(Membership.league_id.in_(league_ids))
-    )
+    device_id_hash = select(User.device_id_hash).where(User.id == Membership.user_id)
+    members = select(Membership.league_id, device_id_hash.label("device_id_hash"))
+    rows = session.execute(members.where(Membership.league_id.in_(league_ids)))
     return {(row.league_id, row.device_id_hash) for row in rows}
 
 

@@ -19,7 +19,7 @@ def notify_league(session: Session, *, league_id: UUID) -> None:
 
 
 def notify_user_leagues(session: Session, *, user_id: UUID) -> None:
-    session.execute(NOTIFY_USER_LEAGUES_QUERY, {"user_id": user_id})
+    session.connection().execute(NOTIFY_USER_LEAGUES_QUERY, {"user_id": user_id})
 
 
 def notify_quiz_leagues(session: Session, *, quiz_date: date) -> None:

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Response
 
 from firstchai.api.dependencies import ClientAddressDependency, RuntimeDependency
 from firstchai.leagues import live, service
@@ -11,8 +11,8 @@ from firstchai.leagues.errors import CodeNotFoundError
 from firstchai.leagues.models import MAX_MEMBER_COUNT
 from firstchai.leagues.responses import (
     build_league_response,
-    build_ranking_response,
     list_league_summaries,
+    render_ranking_json,
 )
 from firstchai.leagues.schemas import (
     JoinLeagueRequest,
@@ -23,7 +23,7 @@ from firstchai.leagues.schemas import (
 )
 from firstchai.rate_limits.service import FailureLimit, limit_failures
 from firstchai.users.device import DeviceDependency
-from firstchai.users.service import get_or_create_user, get_or_create_user_id
+from firstchai.users.service import get_or_create_user
 
 DEVICE_JOIN_LIMIT = FailureLimit("join_device", max_failures=10, window=timedelta(minutes=15))
 # Every member of a full league behind one address can use up their own limit.
@@ -46,21 +46,21 @@ def list_leagues(
     """List the caller's leagues in join order, with today's standings."""
     now = runtime.clock.get_now()
     with runtime.begin_transaction() as session:
-        user_id = get_or_create_user_id(session, device=device, now=now)
-        return list_league_summaries(session, user_id=user_id, now=now, settings=runtime.settings)
+        user = get_or_create_user(session, device=device, now=now)
+        return list_league_summaries(session, user_id=user.id, now=now, settings=runtime.settings)
 
 
-@router.get("/{id}/ranking")
+@router.get("/{id}/ranking", response_model=RankingResponse)
 def read_ranking(
     league_id: LeagueId, runtime: RuntimeDependency, device: DeviceDependency
-) -> RankingResponse:
+) -> Response:
     """Rank the members, for members only. The WebSocket /leagues/{id}/live signals changes."""
     now = runtime.clock.get_now()
     with runtime.begin_transaction() as session:
-        user_id = get_or_create_user_id(session, device=device, now=now)
-        return build_ranking_response(
-            session, league_id=league_id, user_id=user_id, now=now, settings=runtime.settings
+        body = render_ranking_json(
+            session, league_id=league_id, device=device, now=now, settings=runtime.settings
         )
+    return Response(body, media_type="application/json")
 
 
 @router.post("", status_code=HTTPStatus.CREATED)

@@ -3,43 +3,66 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from sqlalchemy import true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from firstchai.clock import combine_ist, get_ist_date
 from firstchai.leagues.notifications import notify_user_leagues
-from firstchai.quizzes.models import ATTEMPT_DEADLINE, Attempt, Badge, BadgeType
-from firstchai.quizzes.progress import advance_progress, load_progress
+from firstchai.quizzes.models import ATTEMPT_DEADLINE, Attempt, Badge, BadgeType, Quiz
+from firstchai.quizzes.progress import (
+    PROGRESS_QUERY,
+    Progress,
+    advance_progress,
+    convert_progress_row,
+)
 from firstchai.quizzes.schemas import AttemptRequest, AttemptResponse, StreakResponse
-from firstchai.quizzes.service import score_answers
-from firstchai.users.models import User
+from firstchai.quizzes.service import ANSWER_KEY_QUERY, QuizNotFoundError
+from firstchai.users.device import Device
+from firstchai.users.service import get_or_create_user_id
 
 MIN_DURATION_MS = 2_000
 MAX_DURATION_MS = 3_600_000
 
+# Each round trip is a large part of an attempt's cost, so one query reads the answer key (a row
+# per question) together with the user's progress (repeated in each row).
+PROGRESS = PROGRESS_QUERY.subquery()
+SCORING_QUERY = ANSWER_KEY_QUERY.add_columns(PROGRESS).outerjoin_from(Quiz, PROGRESS, true())
 INSERT_ATTEMPT_STATEMENT = (
     insert(Attempt)
     .on_conflict_do_nothing(index_elements=[Attempt.user_id, Attempt.id])
     .returning(Attempt.id)
 )
+INSERT_BADGE_STATEMENT = insert(Badge)
 
 
 def submit_attempt(
-    session: Session, *, user: User, submission: AttemptRequest, now: datetime
+    session: Session, *, device: Device, submission: AttemptRequest, now: datetime
 ) -> AttemptResponse:
-    """Record submission once. user must be locked, as get_or_create_user returns it."""
-    quiz_date, score = score_answers(
-        session, quiz_id=submission.quiz_id, answers=submission.answers
+    """Record submission, or return its stored result if its id was seen before."""
+    user_id = get_or_create_user_id(session, device=device, now=now)
+    connection = session.connection()
+    questions = connection.execute(
+        SCORING_QUERY,
+        {"quiz_id": submission.quiz_id, "user_id": user_id, "now": now, "today": get_ist_date(now)},
+    ).all()
+    if not questions:
+        raise QuizNotFoundError
+
+    quiz_date = questions[0].edition_id
+    previous = convert_progress_row(questions[0]) if questions[0].last_counted_date else Progress()
+    score = sum(
+        question.is_void or answer == question.correct_index
+        for question, answer in zip(questions, submission.answers, strict=True)
     )
-    previous = load_progress(session, user_id=user.id, now=now)
     counted = _is_quiz_open(quiz_date, now) and previous.last_counted_date != quiz_date
     progress = advance_progress(previous, quiz_date=quiz_date, score=score) if counted else previous
     new_badges = sorted(progress.badge_types - previous.badge_types, key=list(BadgeType).index)
 
-    inserted_id = session.connection().scalar(
+    inserted_id = connection.scalar(
         INSERT_ATTEMPT_STATEMENT,
         {
-            "user_id": user.id,
+            "user_id": user_id,
             "id": submission.id,
             "quiz_date": quiz_date,
             "answers": submission.answers,
@@ -53,11 +76,13 @@ def submit_attempt(
         },
     )
     if inserted_id is None:
-        return _load_stored_result(session, user_id=user.id, attempt_id=submission.id)
+        return _load_stored_result(session, user_id=user_id, attempt_id=submission.id)
 
-    session.add_all(Badge(user_id=user.id, type=badge, earned_at=now) for badge in new_badges)
+    if new_badges:
+        badges = [{"user_id": user_id, "type": badge, "earned_at": now} for badge in new_badges]
+        connection.execute(INSERT_BADGE_STATEMENT, badges)
     if counted:
-        notify_user_leagues(session, user_id=user.id)
+        notify_user_leagues(session, user_id=user_id)
     return AttemptResponse(
         id=submission.id,
         score=score,

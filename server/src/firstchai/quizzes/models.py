@@ -72,6 +72,9 @@ class Attempt(Model):
             postgresql_where="counted",
             postgresql_include=["score", "duration_ms", "submitted_at"],
         ),
+        # Not a B-tree: statistics lag behind today's rows, so the planner would expect one row
+        # and scan all of today's attempts for each member of a league.
+        Index(None, "quiz_date", postgresql_using="brin"),
         CheckConstraint(f"cardinality(answers) = {QUESTION_COUNT}", name="answer_count"),
         CheckConstraint(f"score BETWEEN 0 AND {QUESTION_COUNT}", name="score"),
         CheckConstraint("current_streak BETWEEN 0 AND best_streak", name="streak"),
@@ -88,7 +91,7 @@ class Attempt(Model):
 
     user_id: Mapped[UserKey] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    quiz_date: Mapped[date] = mapped_column(ForeignKey("quizzes.edition_id"), index=True)
+    quiz_date: Mapped[date] = mapped_column(ForeignKey("quizzes.edition_id"))
     answers: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
     score: Mapped[int]
     duration_ms: Mapped[int]

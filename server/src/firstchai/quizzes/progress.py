@@ -3,9 +3,10 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 from itertools import takewhile
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, Time, bindparam, cast, exists, func, select
+from sqlalchemy import DateTime, Row, Time, bindparam, cast, exists, func, select
 from sqlalchemy.orm import Session
 
 from firstchai.clock import get_ist_date
@@ -26,7 +27,9 @@ QUIZ_DEADLINE = func.timezone(
     "Asia/Kolkata", Quiz.edition_id + cast(ATTEMPT_DEADLINE, Time), type_=DateTime(timezone=True)
 )
 HAS_MISSED_QUIZ = exists().where(
+    # PostgreSQL does not carry an inequality across a join, so both index scans get the bound.
     Quiz.edition_id > Attempt.quiz_date,
+    Edition.id > Attempt.quiz_date,
     bindparam("now") >= QUIZ_DEADLINE,
     Edition.id == Quiz.edition_id,
     IS_PUBLISHED,
@@ -49,13 +52,14 @@ RECENT_SCORES_QUERY = (
 )
 BADGE_TYPES_QUERY = select(Badge.type).where(Badge.user_id == bindparam("user_id"))
 PROGRESS_QUERY = COUNTED_ATTEMPTS_QUERY.with_only_columns(
-    Attempt.quiz_date,
+    Attempt.quiz_date.label("last_counted_date"),
     Attempt.current_streak,
     Attempt.best_streak,
     HAS_MISSED_QUIZ.label("has_missed_quiz"),
     func.array(RECENT_SCORES_QUERY.scalar_subquery()).label("recent_scores"),
     func.array(BADGE_TYPES_QUERY.scalar_subquery()).label("badge_types"),
 ).limit(1)
+"""Has no row for a user without a counted attempt."""
 
 
 @dataclass(frozen=True)
@@ -71,12 +75,15 @@ class Progress:
 def load_progress(session: Session, *, user_id: UUID, now: datetime) -> Progress:
     parameters = {"user_id": user_id, "now": now, "today": get_ist_date(now)}
     row = session.execute(PROGRESS_QUERY, parameters).first()
-    if row is None:
-        return Progress()
+    return convert_progress_row(row) if row else Progress()
+
+
+def convert_progress_row(row: Row[*tuple[Any, ...]]) -> Progress:
+    """Convert a row that has the columns of PROGRESS_QUERY."""
     current_streak = 0 if row.has_missed_quiz else row.current_streak
     streak_scores = row.recent_scores[:current_streak]
     return Progress(
-        last_counted_date=row.quiz_date,
+        last_counted_date=row.last_counted_date,
         current_streak=current_streak,
         best_streak=row.best_streak,
         perfect_run=len(list(takewhile(lambda score: score == QUESTION_COUNT, streak_scores))),

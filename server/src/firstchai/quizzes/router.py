@@ -8,7 +8,6 @@ from firstchai.quizzes.attempts import submit_attempt
 from firstchai.quizzes.schemas import AttemptRequest, AttemptResponse, QuizResponse
 from firstchai.quizzes.service import build_quiz_response
 from firstchai.users.device import DeviceDependency
-from firstchai.users.service import get_or_create_user
 
 router = APIRouter(tags=["quizzes"])
 
@@ -27,12 +26,13 @@ async def read_quiz(
     return await cache.get_response(request, key=("quiz", quiz_id), render_body=render_body)
 
 
-@router.post("/attempts")
+@router.post("/attempts", response_model=AttemptResponse)
 def create_attempt(
     body: AttemptRequest, runtime: RuntimeDependency, device: DeviceDependency
-) -> AttemptResponse:
+) -> Response:
     """Score an attempt. Only the first at today's quiz, received before 23:59 IST, counts."""
     now = runtime.clock.get_now()
     with runtime.begin_transaction() as session:
-        user = get_or_create_user(session, device=device, now=now)
-        return submit_attempt(session, user=user, submission=body, now=now)
+        result = submit_attempt(session, device=device, submission=body, now=now)
+    # FastAPI would validate a returned model again, at the cost of a second thread switch.
+    return Response(result.model_dump_json(), media_type="application/json")

@@ -1,7 +1,5 @@
 """Queries for published quizzes."""
 
-from collections.abc import Sequence
-from datetime import date
 from http import HTTPStatus
 
 from sqlalchemy import bindparam, select
@@ -41,15 +39,3 @@ def build_quiz_response(session: Session, *, quiz_id: str) -> QuizResponse:
     if not questions:
         raise QuizNotFoundError
     return QuizResponse(id=quiz_id, edition_id=questions[0].edition_id, questions=questions)
-
-
-def score_answers(session: Session, *, quiz_id: str, answers: Sequence[int]) -> tuple[date, int]:
-    """Return the quiz's date and the score that answers earn."""
-    questions = session.execute(ANSWER_KEY_QUERY, {"quiz_id": quiz_id}).all()
-    if not questions:
-        raise QuizNotFoundError
-    score = sum(
-        question.is_void or answer == question.correct_index
-        for question, answer in zip(questions, answers, strict=True)
-    )
-    return questions[0].edition_id, score

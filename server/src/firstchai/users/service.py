@@ -21,6 +21,7 @@ HAS_DEVICE = User.device_id_hash == bindparam("device_id_hash")
 USER_ID_QUERY = select(User.id).where(HAS_DEVICE)
 # FOR NO KEY UPDATE does not block foreign key checks, such as that of a league's new owner.
 LOCK_USER_QUERY = select(User).where(HAS_DEVICE).with_for_update(key_share=True)
+LOCK_USER_ID_QUERY = LOCK_USER_QUERY.with_only_columns(User.id)
 
 
 class DeviceRevokedError(ApiError):
@@ -32,6 +33,14 @@ class DeviceRevokedError(ApiError):
 def check_device_not_revoked(session: Session, *, device: Device) -> None:
     if session.get(RevokedDevice, device.id_hash):
         raise DeviceRevokedError
+
+
+def find_user_id(session: Session, *, device: Device) -> UUID | None:
+    """Return the id of the device's user, without a lock, or None for a new device."""
+    user_id = session.connection().scalar(USER_ID_QUERY, {"device_id_hash": device.id_hash})
+    if user_id is None:
+        check_device_not_revoked(session, device=device)
+    return user_id
 
 
 def lock_user(session: Session, *, device: Device) -> User | None:
@@ -59,6 +68,6 @@ def get_or_create_user(session: Session, *, device: Device, now: datetime) -> Us
 
 
 def get_or_create_user_id(session: Session, *, device: Device, now: datetime) -> UUID:
-    """Identify the caller of a read, without locking an existing user."""
-    user_id = session.scalar(USER_ID_QUERY, {"device_id_hash": device.id_hash})
+    """Like get_or_create_user, but without the cost of loading an entity."""
+    user_id = session.connection().scalar(LOCK_USER_ID_QUERY, {"device_id_hash": device.id_hash})
     return user_id or get_or_create_user(session, device=device, now=now).id
