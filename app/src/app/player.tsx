@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen'
+export { PlayerScreen as default } from '@/components/player/PlayerScreen'
