@@ -1,3 +1,10 @@
 import type { Feature } from '@/lib/runtime/types'
 
-export const quizFeature: Feature = {}
+import { useAttemptsStore } from './attemptsStore'
+import { startQueueScheduler } from './queueScheduler'
+import { useStopwatchStore } from './stopwatch'
+
+export const quizFeature: Feature = {
+  stores: [useAttemptsStore, useStopwatchStore],
+  start: startQueueScheduler,
+}
