@@ -23,3 +23,7 @@ def get_artwork_url(settings: Settings) -> str:
 
 def get_review_page_url(settings: Settings, edition_date: date) -> str:
     return f"{settings.public_base_url}/console/editions/{edition_date}"
+
+
+def get_podcast_feed_url(settings: Settings) -> str:
+    return f"{settings.public_base_url}/podcast.xml"

@@ -42,7 +42,7 @@ def test_query_matches_however_it_is_typed(client, edition, query):
     assert list_story_ids(get_page(client, query)) == [STORY_ID]
 
 
-@pytest.mark.parametrize("query", ["kav", "kaveri clus", "cry"])
+@pytest.mark.parametrize("query", ["kav", "kaveri clus", "cry", "capacit"])
 def test_last_word_matches_as_a_prefix(client, edition, query):
     assert list_story_ids(get_page(client, query)) == [STORY_ID]
 

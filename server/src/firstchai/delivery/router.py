@@ -8,6 +8,7 @@ from firstchai.delivery.configuration import find_whatsapp_config, is_push_confi
 from firstchai.delivery.push.registrations import delete_registration, save_registration
 from firstchai.delivery.schemas import ChannelsResponse, PushTokenRequest, PushTokenResponse
 from firstchai.delivery.whatsapp.router import router as whatsapp_router
+from firstchai.public_urls import get_podcast_feed_url
 from firstchai.settings import Settings
 from firstchai.users.device import DeviceDependency
 
@@ -38,7 +39,7 @@ def delete_push_token(runtime: RuntimeDependency, device: DeviceDependency) -> N
 @router.get("/channels")
 async def read_channels(runtime: RuntimeDependency) -> ChannelsResponse:
     settings = runtime.settings
-    feed_url = f"{settings.public_base_url}/podcast.xml"
+    feed_url = get_podcast_feed_url(settings)
     return ChannelsResponse(
         telegram_url=settings.telegram_channel_url,
         whatsapp_url=_build_whatsapp_url(settings),

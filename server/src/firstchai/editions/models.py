@@ -17,6 +17,8 @@ MAX_MOVER_REASON_LENGTH = 200
 
 UNKNOWN_MOVER_REASON = "No clear reason reported."
 
+SEARCH_TEXT = "headline || ' ' || summary || ' ' || takeaway"
+
 EditionKey = Annotated[date, mapped_column(ForeignKey("editions.id", ondelete="CASCADE"))]
 
 
@@ -66,10 +68,12 @@ class Story(Model):
     search_vector: Mapped[str] = mapped_column(
         TSVECTOR,
         Computed(
-            "to_tsvector('english', headline || ' ' || summary || ' ' || takeaway)", persisted=True
+            f"to_tsvector('english', {SEARCH_TEXT}) || to_tsvector('simple', {SEARCH_TEXT})",
+            persisted=True,
         ),
         deferred=True,
     )
+    """Stems, and also whole words, which a prefix longer than the stem can match."""
 
     corrections: Mapped[list[Correction]] = relationship(order_by=Correction.id, viewonly=True)
 

@@ -3,9 +3,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
+from firstchai.database.locks import acquire_transaction_lock
 from firstchai.leagues.errors import CodeNotFoundError, LeagueNotFoundError, NotLeagueOwnerError
 from firstchai.leagues.memberships import add_membership, is_member, remove_memberships
 from firstchai.leagues.models import INVITE_CODE_LENGTH, League, Membership
@@ -94,6 +95,6 @@ def _reserve_code(session: Session) -> str:
     """Return an unused code. Its advisory lock keeps a concurrent transaction from taking it."""
     while True:
         code = generate_code(INVITE_CODE_LENGTH)
-        session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(code, 0))))
+        acquire_transaction_lock(session, name=f"league-code:{code}")
         if not session.scalar(select(exists().where(League.code == code))):
             return code

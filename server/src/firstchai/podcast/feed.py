@@ -12,7 +12,12 @@ from firstchai.clock import IST
 from firstchai.editions.enums import SECTION_TITLES
 from firstchai.editions.models import Edition
 from firstchai.podcast.text import format_timestamp, replace_control_characters
-from firstchai.public_urls import get_artwork_url, get_audio_url, get_edition_page_url
+from firstchai.public_urls import (
+    get_artwork_url,
+    get_audio_url,
+    get_edition_page_url,
+    get_podcast_feed_url,
+)
 from firstchai.settings import Settings
 
 PODCAST_GUID_NAMESPACE = uuid.UUID("ead4c236-bf58-58c6-a2c6-a6b28d128cb6")
@@ -42,7 +47,7 @@ def compute_podcast_guid(feed_url: str) -> uuid.UUID:
 
 
 def render_feed(episodes: list[tuple[Edition, AudioEpisode]], *, settings: Settings) -> str:
-    feed_url = f"{settings.public_base_url}/podcast.xml"
+    feed_url = get_podcast_feed_url(settings)
     items = [
         FeedItem(
             edition=edition,

@@ -7,12 +7,12 @@ from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from firstchai.delivery.locks import acquire_transaction_lock
+from firstchai.database.locks import acquire_transaction_lock
 from firstchai.delivery.schemas import PushTokenRequest
 from firstchai.users.device import Device
 from firstchai.users.models import User
 from firstchai.users.push_registration import PushRegistration
-from firstchai.users.service import get_or_create_user
+from firstchai.users.service import find_user_id, get_or_create_user
 
 MIN_DISABLED_DURATION = timedelta(days=7)
 
@@ -50,8 +50,7 @@ def delete_registration(session: Session, *, device: Device) -> None:
     """Keep a disabled registration, so that its token is still refused at the next launch."""
     session.execute(
         delete(PushRegistration).where(
-            PushRegistration.user_id == User.id,
-            User.device_id_hash == device.id_hash,
+            PushRegistration.user_id == find_user_id(session, device=device),
             PushRegistration.disabled_at.is_(None),
         )
     )

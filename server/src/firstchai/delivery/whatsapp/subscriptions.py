@@ -6,7 +6,7 @@ from uuid import uuid4
 from sqlalchemy import ColumnElement, delete, func, or_, select, update
 from sqlalchemy.orm import Session
 
-from firstchai.delivery.locks import acquire_transaction_lock
+from firstchai.database.locks import acquire_transaction_lock
 from firstchai.delivery.models import WhatsAppOptOut, WhatsAppSubscriber
 from firstchai.delivery.outcomes import OutcomeKind
 from firstchai.delivery.whatsapp.identifiers import Contact, hash_identifier

@@ -180,6 +180,7 @@ def upgrade() -> None:
         sa.Column("person", sa.Text(), nullable=True),
         sa.Column("outlet", sa.Text(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("stored_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("pasted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("canonical_url", name=op.f("pk_voices_sources")),
@@ -585,7 +586,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_attempts")),
     )
-    op.create_index(op.f("ix_attempts_quiz_date"), "attempts", ["quiz_date"], unique=False)
+    op.create_index(
+        op.f("ix_attempts_quiz_date"),
+        "attempts",
+        ["quiz_date"],
+        unique=False,
+        postgresql_using="brin",
+    )
     op.create_index(
         op.f("ix_attempts_user_id_quiz_date"),
         "attempts",
@@ -647,7 +654,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('english', headline || ' ' || summary || ' ' || takeaway)",
+                "to_tsvector('english', headline || ' ' || summary || ' ' || takeaway) || to_tsvector('simple', headline || ' ' || summary || ' ' || takeaway)",
                 persisted=True,
             ),
             nullable=False,
@@ -738,7 +745,7 @@ def downgrade() -> None:
         postgresql_where="counted",
         postgresql_include=["score", "duration_ms", "submitted_at"],
     )
-    op.drop_index(op.f("ix_attempts_quiz_date"), table_name="attempts")
+    op.drop_index(op.f("ix_attempts_quiz_date"), table_name="attempts", postgresql_using="brin")
     op.drop_table("attempts")
     op.drop_index(op.f("ix_voices_pieces_week_of"), table_name="voices_pieces")
     op.drop_index(

@@ -2,13 +2,13 @@
 
 import hashlib
 import json
+import re
 from dataclasses import dataclass, replace
 from datetime import date
 
 from firstchai.editions.enums import Market, SectionId
 from firstchai.editions.models import Edition, Section, Story
 from firstchai.pipeline.audio.market_script import build_close_lines, build_mover_lines
-from firstchai.pipeline.audio.sentences import split_sentences, terminate_sentence
 from firstchai.pipeline.audio.word_budget import (
     FIRST_SENTENCE_RANK,
     LATER_SENTENCE_RANK,
@@ -16,7 +16,9 @@ from firstchai.pipeline.audio.word_budget import (
     Line,
     select_lines,
 )
+from firstchai.pipeline.validation.words import split_sentences
 
+SENTENCE_END_PATTERN = re.compile(r"[.?!][\"'”’)]*$")
 TRANSITIONS = {
     SectionId.AI_TECH: "We begin with AI and tech.",
     SectionId.PRODUCT_BUSINESS: "Now to product and business.",
@@ -88,6 +90,10 @@ def _build_story_segment(story: Story, story_index: int) -> Segment:
         else:
             rank = (LATER_SENTENCE_RANK, sentence_index, story_index)
             summary_lines.append(Line(sentence, rank, prerequisite=summary_lines[-1]))
-    headline = Line(terminate_sentence(story.headline))
-    takeaway = Line(terminate_sentence(story.takeaway), (TAKEAWAY_RANK, story_index))
+    headline = Line(_terminate_sentence(story.headline))
+    takeaway = Line(_terminate_sentence(story.takeaway), (TAKEAWAY_RANK, story_index))
     return Segment([headline, *summary_lines, takeaway], story_id=story.id)
+
+
+def _terminate_sentence(text: str) -> str:
+    return text if SENTENCE_END_PATTERN.search(text) else f"{text}."

@@ -1,6 +1,6 @@
 import pytest
 
-from firstchai.pipeline.audio.sentences import split_sentences
+from firstchai.pipeline.validation.words import split_sentences
 
 
 @pytest.mark.parametrize(
