@@ -7,7 +7,9 @@ type Props = { segmentColors: ColorName[] }
 
 /** Decorative: the heading beside it states the position. */
 export function SegmentedProgress({ segmentColors }: Props): ReactElement {
-  const colors = useColors()
+  const themeColors = useColors()
+  // The opaque divider colour is invisible on the header glow.
+  const colors = { ...themeColors, divider: `${themeColors.textSecondary}40` }
   return (
     <View aria-hidden style={styles.track}>
       {segmentColors.map((color, index) => (

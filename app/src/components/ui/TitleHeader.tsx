@@ -21,7 +21,7 @@ export function TitleHeader({ title, overline, titleVariant, children }: Props):
     <View style={styles.header}>
       <View style={styles.titles}>
         {overline !== undefined && (
-          <Text variant="label" color="textSecondary">
+          <Text variant="label" color="textSecondary" isScaleCapped>
             {overline}
           </Text>
         )}

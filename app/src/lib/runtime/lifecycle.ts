@@ -24,8 +24,17 @@ const features: Feature[] = [
 
 const stores = features.flatMap((feature) => feature.stores ?? [])
 
+const restorations = new WeakMap<Runtime, Promise<void>>()
+
+/** Runs once per runtime: the UI and the background task share it, and may start in either order. */
+export function restoreLocalData(runtime: Runtime): Promise<void> {
+  const restoration = restorations.get(runtime) ?? readLocalData(runtime)
+  restorations.set(runtime, restoration)
+  return restoration
+}
+
 /** Each store has its own storage key, so an unreadable one does not affect the others. */
-export async function restoreLocalData(runtime: Runtime): Promise<void> {
+async function readLocalData(runtime: Runtime): Promise<void> {
   await Promise.allSettled([
     runtime.queryStorage.restore(),
     ...stores.map((store) => store.restore()),
