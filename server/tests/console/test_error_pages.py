@@ -5,7 +5,7 @@ import pytest
 
 from firstchai.database.engine import create_database_engine
 from tests.clock import TODAY
-from tests.pages import get_heading, get_texts, submit_form
+from tests.pages import get_form_values, get_heading, get_texts, submit_form
 
 STORY_URL = f"/console/editions/{TODAY}/stories/{TODAY}-05"
 NOTE = "We gave the wrong figure."
@@ -41,6 +41,23 @@ def test_oversized_request_gets_the_413_page(editor_client, edition):
     page = editor_client.get(f"/console/editions/{TODAY}/upload")
     response = submit_form(editor_client, page, files={"file": bytes(11 * 1024**2)})
     assert (response.status_code, get_heading(response)) == (413, "That is too large to send")
+
+
+def test_malformed_multipart_body_gets_the_400_page(editor_client):
+    headers = {"Content-Type": "multipart/form-data; boundary=a"}
+    response = editor_client.post(STORY_URL, content=b"--a\r\n\xff\0", headers=headers)
+    assert (response.status_code, get_heading(response)) == (400, "We couldn’t read that request")
+
+
+@pytest.mark.parametrize("text", ["\0", "9" * 5000, "9999-12-31", "0001-01-01", "http://["])
+def test_same_nonsense_in_every_field_is_refused_by_each_form(editor_client, edition, text):
+    for path in ("closes/NIFTY50", "movers/IN/NARMADA", "upload"):
+        page = editor_client.get(f"/console/editions/{TODAY}/{path}")
+        field_names = get_form_values(page).keys() - {"csrf_token", "revision"}
+
+        response = submit_form(editor_client, page, **dict.fromkeys(field_names, text))
+
+        assert response.status_code == 422, path
 
 
 def test_csrf_refusal_shows_what_was_typed(editor_client, edition):

@@ -65,7 +65,7 @@ def test_latest_run_shows_stages_failures_and_rejected_drafts(editor_client, ses
     create_run(session, stages=[stage], rejected_drafts=[rejected_draft])
 
     assert get_texts(editor_client.get(url), "//*[@aria-label='Latest run']") == [
-        "Latest run Started 8 Jan, 7:12 am IST Succeeded Feeds 1.5 s Ledger: HTTP 503 "
+        "Latest run Succeeded Started 8 Jan, 7:12 am IST Feeds 1.5 s Ledger: HTTP 503 "
         "1 rejected draft story, draft 1 Bazaar Wire Headline: Sales rise 13% "
         "13% is not in the source."
     ]

@@ -39,7 +39,7 @@ def test_story_is_shown_beside_its_source_with_matching_figures(editor_client, e
 
 def test_closes_show_their_source_and_trading_date(editor_client, edition):
     rows = get_texts(editor_client.get(REVIEW_URL), "//*[@aria-label='Closes']//li")
-    assert rows[:2] == ["Sensex Missing", "Nifty 50 Thu 7 Jan · NSE 27,018.35 0.68%"]
+    assert rows[:2] == ["Sensex Missing", "Nifty 50 Thu 7 Jan, NSE 27,018.35 0.68%"]
 
 
 def test_summary_counts_what_needs_attention(editor_client, session):

@@ -1,13 +1,16 @@
 """Finds each figure of a text in its source, and splits both into segments to highlight."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import lru_cache
 
 from firstchai.pipeline.validation.figures import extract_figures, is_figure_supported
 from firstchai.pipeline.validation.words import split_sentences
 
 OPENING_SENTENCE_COUNT = 2
+MAX_EXCERPTS_PER_FIGURE = 2
+MAX_CACHED_COMPARISONS = 128
 
 Span = tuple[int, int]
 
@@ -34,15 +37,19 @@ class Comparison:
         return sum(segment.highlight is highlight for text in self.texts for segment in text)
 
 
-def compare_with_source(texts: Sequence[str], source_text: str) -> Comparison:
+# An editor returns to the review page after each correction, and extraction dominates its cost.
+@lru_cache(MAX_CACHED_COMPARISONS)
+def compare_with_source(*texts: str, source_text: str) -> Comparison:
     source_figures = extract_figures(source_text)
     source_highlights: dict[Span, Highlight] = {}
+    excerpt_offsets: list[int] = []
     segmented_texts = []
     for text in texts:
         highlights: dict[Span, Highlight] = {}
         for figure in extract_figures(text):
             matches = [other for other in source_figures if is_figure_supported(figure, other)]
             source_highlights |= {(match.start, match.end): Highlight.MATCHED for match in matches}
+            excerpt_offsets += [match.start for match in matches[:MAX_EXCERPTS_PER_FIGURE]]
             # Both ends of a range share one span, which is matched only if both ends are.
             if matches:
                 highlights.setdefault((figure.start, figure.end), Highlight.MATCHED)
@@ -54,17 +61,17 @@ def compare_with_source(texts: Sequence[str], source_text: str) -> Comparison:
         source=_split_segments(source_text, (0, len(source_text)), source_highlights),
         excerpts=[
             _split_segments(source_text, span, source_highlights)
-            for span in _select_excerpts(source_text, source_highlights)
+            for span in _select_excerpts(source_text, excerpt_offsets)
         ],
     )
 
 
-def _select_excerpts(source_text: str, highlights: Mapping[Span, Highlight]) -> list[Span]:
+def _select_excerpts(source_text: str, figure_offsets: list[int]) -> list[Span]:
     sentences = _locate_sentences(source_text)
     matching_sentences = [
         (start, end)
         for start, end in sentences
-        if any(start <= figure_start < end for figure_start, _ in highlights)
+        if any(start <= offset < end for offset in figure_offsets)
     ]
     title_end = source_text.find("\n")
     body_sentences = [(start, end) for start, end in sentences if start > title_end]

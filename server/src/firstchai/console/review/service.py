@@ -30,12 +30,13 @@ def compare_section(edition: Edition, section_id: SectionId) -> SectionCompariso
     return SectionComparison(
         stories={
             story: compare_with_source(
-                [story.headline, story.summary, story.takeaway], story.source_text
+                story.headline, story.summary, story.takeaway, source_text=story.source_text
             )
             for story in edition.get_section(section_id).stories
         },
         movers={
-            mover: compare_with_source([mover.reason], mover.source_text or "") for mover in movers
+            mover: compare_with_source(mover.reason, source_text=mover.source_text or "")
+            for mover in movers
         },
     )
 

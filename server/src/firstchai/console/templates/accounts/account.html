@@ -23,6 +23,8 @@
       <h2 class="card-title">Change your password</h2>
       <p class="caption">This signs you out of every other browser.</p>
     </div>
+    {# Tells a password manager which account the new password is for. #}
+    <input autocomplete="username" value="{{ editor.email }}" hidden>
     {{ controls.render_form_error() }}
     {{ controls.render_field(form.current_password, autocomplete="current-password") }}
     {{ controls.render_field(form.new_password, autocomplete="new-password") }}

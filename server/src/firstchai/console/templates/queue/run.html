@@ -3,12 +3,12 @@
 {% from "shared/icons.html" import render_icon %}
 
 {% macro render_run(run, title) %}
-<div class="row">
-  <div>
+<div>
+  <div class="row">
     <h2 class="card-title">{{ title }}</h2>
-    <p class="caption">Started {{ run.started_at | format_time }}</p>
+    {{ render_tag(run.outcome | capitalize, "warning" if run.error else "accent") }}
   </div>
-  {{ render_tag(run.outcome | capitalize, "warning" if run.error else "accent") }}
+  <p class="caption">Started {{ run.started_at | format_time }}</p>
 </div>
 {{ render_alert(run.error | format_sentence) if run.error }}
 <ol class="stack tight">
@@ -37,7 +37,7 @@
 
 {% macro render_rejected_draft(draft) %}
 <li class="inset source stack tight">
-  <div class="row">
+  <div class="row credit">
     <span class="label">{{ draft.task_name | replace("_", " ") }}, draft {{ draft.revision_number + 1 }}</span>
     {{ render_source_link(draft.source_name, draft.source_url) }}
   </div>

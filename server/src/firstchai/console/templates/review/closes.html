@@ -17,7 +17,7 @@
         {% for close in edition.market_closes if close.index == index %}
         <div>
           <h3>{{ title }}</h3>
-          <p class="caption credit">{{ close.trading_date | format_short_day }} · {{ render_price_source(close.source_name, close.source_url) }}</p>
+          <p class="caption credit">{{ close.trading_date | format_short_day }}, {{ render_price_source(close.source_name, close.source_url) }}</p>
         </div>
         <div class="figure-values">
           <p class="close-value">{{ close.close | format_number(market) }}</p>

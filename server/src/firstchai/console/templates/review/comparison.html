@@ -11,18 +11,21 @@
 
 {% macro render_source(comparison, name, url) %}
 <div class="inset source stack tight">
-  <div class="row"><span class="label">Source</span>{{ render_source_link(name, url) }}</div>
+  <div class="row credit"><span class="label">Source</span>{{ render_source_link(name, url) }}</div>
   {% for excerpt in comparison.excerpts %}
   <p>{{ render_segments(excerpt) }}</p>
-  {% else %}
-  <p class="secondary">Its text isn’t stored. Open the link to check.</p>
   {% endfor %}
-  {% if comparison.source %}
   {% call render_disclosure("Full text") %}<p class="multiline">{{ render_segments(comparison.source) }}</p>{% endcall %}
-  {% endif %}
 </div>
 {% endmacro %}
 
+{% macro render_compact_source(comparison, name, url) %}
+<p class="inset source credit">
+  {% for excerpt in comparison.excerpts %}{{ render_segments(excerpt) }} {% else %}No text is stored. Check {% endfor %}
+  {{ render_source_link(name, url) }}
+</p>
+{% endmacro %}
+
 {% macro render_price_source(name, url) -%}
-{{ render_source_link(name ~ " (uploaded)" if url and "/console/uploads/" in url else name, url) }}
+{{ render_source_link(name ~ " upload" if url and "/console/uploads/" in url else name, url) }}
 {%- endmacro %}

@@ -1,4 +1,4 @@
-{% from "review/comparison.html" import render_price_source, render_segments, render_source %}
+{% from "review/comparison.html" import render_compact_source, render_price_source, render_segments %}
 {% from "shared/components.html" import render_tag %}
 {% from "shared/edition.html" import render_change %}
 {% from "shared/icons.html" import render_icon %}
@@ -15,7 +15,7 @@
         <div class="figure-row">
           <div>
             <h4 class="card-title">{{ mover.company_name }}</h4>
-            <p class="caption credit">{{ mover.trading_date | format_short_day }} · {{ render_price_source(mover.price_source_name, mover.price_source_url) }}</p>
+            <p class="caption credit">{{ mover.trading_date | format_short_day }}, {{ render_price_source(mover.price_source_name, mover.price_source_url) }}</p>
           </div>
           {{ render_change(mover.change_pct, is_tag=true) }}
           <a class="icon-button" href="{{ mover_path }}" aria-label="{{ edit_verb }} {{ mover.company_name }}">{{ render_icon("edit") }}</a>
@@ -28,7 +28,7 @@
         </p>
         {% endif %}
       </div>
-      {{ render_source(comparison, mover.source_name, mover.source_url) if mover.source_name }}
+      {{ render_compact_source(comparison, mover.source_name, mover.source_url) if mover.source_name }}
     </div>
     {% else %}
     <p class="secondary">No movers arrived. Upload the exchange’s file to add them.</p>

@@ -48,8 +48,8 @@
 <form class="review-bar row unwrapped" method="post" action="{{ edition_path }}">
   {{ controls.render_csrf_field() }}
   <input type="hidden" name="revision" value="{{ revision }}">
-  <label class="checkbox"><input type="checkbox" name="is_reviewed" value="y" required>I’ve checked the Stock Market section</label>
-  <button class="button small">Mark reviewed</button>
+  <label class="checkbox"><input type="checkbox" name="is_reviewed" value="y" required>Stock Market reviewed</label>
+  <button class="button small">Save</button>
 </form>
 {% endif %}
 {% endblock %}

@@ -133,6 +133,7 @@
 /* Keeps the 44-point target without making its line taller. */
 .credit .link {
   margin-block: -14px;
+  padding-block: 14px;
   font-size: inherit;
 }
 

@@ -23,6 +23,10 @@
   gap: 12px;
 }
 
+.title-bar h1 {
+  text-wrap: balance;
+}
+
 .columns {
   display: grid;
   align-items: start;
@@ -86,17 +90,16 @@ mark.warning {
   font-size: 0.875rem;
 }
 
-.source > .row {
-  min-height: var(--target-size);
-  margin-block: -12px;
-  row-gap: 0;
+.figure-row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px 12px;
 }
 
-.figure-row {
-  display: grid;
-  grid-template-columns: 1fr auto auto;
-  align-items: center;
-  gap: 12px;
+.figure-row > :first-child {
+  flex: 1 1 5rem;
 }
 
 .figure-row .close-value {
@@ -137,18 +140,18 @@ mark.warning {
   position: sticky;
   bottom: 12px;
   width: 100%;
-  max-width: 36rem;
+  max-width: 26rem;
   margin-inline: auto;
   padding: 8px 12px 8px 16px;
   border-radius: var(--radius-floating);
   background: var(--card);
-  font-size: 0.875rem;
   line-height: 1.25;
   box-shadow: var(--floating-shadow);
 }
 
 .review-bar .button {
   flex: none;
+  padding-inline: 24px;
 }
 
 .queue-row {
@@ -183,13 +186,19 @@ mark.warning {
 
 .counts {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(3.6rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(4.75rem, 1fr));
   gap: 4px;
 }
 
 .counts dd {
   font: var(--font-card-title);
   font-variant-numeric: tabular-nums;
+}
+
+@media (max-width: 23.75rem) {
+  .counts {
+    grid-template-columns: 1fr 1fr;
+  }
 }
 
 @media (max-width: 26rem) {

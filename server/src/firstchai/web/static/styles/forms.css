@@ -35,6 +35,15 @@
   outline-color: var(--negative);
 }
 
+select.control {
+  padding-right: 28px;
+  appearance: none;
+  background:
+    linear-gradient(45deg, transparent 50%, currentColor 50%) right 17px center / 5px 5px no-repeat,
+    linear-gradient(135deg, currentColor 50%, transparent 50%) right 12px center / 5px 5px no-repeat
+      var(--card);
+}
+
 textarea.control {
   min-height: 4.5rem;
   max-height: 60vh;
@@ -128,6 +137,12 @@ textarea.control.tall {
   background: var(--card);
   color: inherit;
   box-shadow: var(--floating-shadow);
+  pointer-events: auto;
+}
+
+/* A popover is not modal, so a tap that dismisses it would also reach the page behind. */
+body:has(.dialog:popover-open) {
+  pointer-events: none;
 }
 
 .dialog::backdrop {
@@ -136,7 +151,7 @@ textarea.control.tall {
 
 .toast {
   position: fixed;
-  inset: 12px 16px auto;
+  inset: auto 16px 88px;
   z-index: 2;
   display: flex;
   align-items: center;

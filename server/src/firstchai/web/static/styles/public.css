@@ -106,6 +106,10 @@
     font-weight: 600;
   }
 
+  .closes:has(> :nth-child(3)) .close-value {
+    text-align: end;
+  }
+
   .closes:has(> :nth-child(3)) .change {
     grid-area: 2 / 2;
     justify-self: end;

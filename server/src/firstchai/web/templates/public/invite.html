@@ -13,7 +13,7 @@
 
 {% block content %}
 {% call render_message_card("trophy", "You’re invited to a league", description) %}
-<div class="invite row unwrapped">
+<div class="invite row">
   <div>
     <p class="label" role="status" data-copy-status>Invite code</p>
     <p class="invite-code">{{ code }}</p>
