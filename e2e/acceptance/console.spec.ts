@@ -1,0 +1,96 @@
+import { TODAY } from '../support/DevServer'
+import { openConsole } from '../support/editorConsole'
+import { expect, test } from '../support/fixtures'
+
+const STOCK_STORY_ROUTE = `/editions/${TODAY}/stories/${TODAY}-12`
+const NOTE = 'We first gave the <b>wrong</b> figure.'
+
+test('check 10: a correction to a stock story appears when the app reopens', async ({
+  context,
+  device,
+  page,
+  server,
+}) => {
+  await device.launch(STOCK_STORY_ROUTE)
+  await expect(page.getByText('Read the original')).toBeVisible()
+
+  await server.setClock(`${TODAY}T08:42:00+05:30`)
+  const editorPage = await context.newPage()
+  await openConsole(editorPage, server, `/editions/${TODAY}`)
+  await editorPage
+    .getByRole('article')
+    .last()
+    .getByRole('link', { name: /^Correct / })
+    .click()
+  await editorPage.getByLabel('Note to readers').fill(NOTE)
+  await editorPage.getByRole('button', { name: 'Publish correction' }).click()
+  await expect(editorPage.getByRole('status')).toHaveText('Correction published')
+
+  await device.launch()
+  await expect(page.getByText('Corrected', { exact: true }).last()).toBeVisible()
+  await device.launch(STOCK_STORY_ROUTE)
+  await expect(page.getByText('Correction, 8:42 am IST')).toBeVisible()
+  await expect(page.getByText(NOTE)).toBeVisible()
+})
+
+test('a review in the console shows in the app with its time', async ({
+  context,
+  device,
+  page,
+  server,
+}) => {
+  await device.launch()
+  await expect(page.getByText('Awaiting review')).toBeVisible()
+
+  await server.setClock(`${TODAY}T07:40:00+05:30`)
+  const editorPage = await context.newPage()
+  await openConsole(editorPage, server)
+  await editorPage.getByRole('link', { name: 'Review Stock Market' }).click()
+  await editorPage.getByLabel('Stock Market reviewed').check()
+  await editorPage.getByRole('button', { name: 'Save' }).click()
+  await expect(editorPage.getByRole('status')).toHaveText('Marked as reviewed')
+
+  await device.launch()
+  await expect(page.getByText('Reviewed 7:40 am')).toBeVisible()
+})
+
+test('the note counter counts an emoji or a line break as one', async ({ page, server }) => {
+  await openConsole(page, server, STOCK_STORY_ROUTE)
+
+  await page.getByLabel('Note to readers').fill('a\n😀')
+
+  await expect(page.getByText('3 / 400')).toBeVisible()
+})
+
+test('the preview shows markup in a note as text', async ({ page, server }) => {
+  await openConsole(page, server, STOCK_STORY_ROUTE)
+
+  await page.getByLabel('Note to readers').fill(NOTE)
+
+  await expect(page.getByRole('region', { name: 'Preview' }).getByText(NOTE)).toBeVisible()
+})
+
+test('leaving a correction asks before it discards the note', async ({ page, server }) => {
+  await openConsole(page, server, STOCK_STORY_ROUTE)
+  await page.getByLabel('Note to readers').fill(NOTE)
+  const dialogTypes: string[] = []
+  page.on('dialog', async (dialog) => {
+    dialogTypes.push(dialog.type())
+    await dialog.accept()
+  })
+
+  await page.getByRole('link', { name: 'Cancel' }).click()
+
+  await expect.poll(() => dialogTypes).toEqual(['beforeunload'])
+})
+
+test('the public page plays the episode', async ({ page, server }) => {
+  await page.goto(`${server.url}/brief/${TODAY}`)
+
+  await page.getByRole('link', { name: 'Play', exact: true }).click()
+
+  await expect(page.getByRole('link', { name: 'Pause' })).toBeVisible()
+  await expect
+    .poll(() => page.locator('audio').evaluate((audio: HTMLAudioElement) => audio.currentTime))
+    .toBeGreaterThan(0)
+})
