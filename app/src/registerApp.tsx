@@ -4,11 +4,12 @@ import { preventAutoHideAsync } from 'expo-splash-screen'
 import type { ReactElement } from 'react'
 
 import { createRuntime } from '@/lib/runtime/createRuntime'
+import type { Runtime } from '@/lib/runtime/types'
 import { RuntimeContext } from '@/lib/runtime/useRuntime'
 import type { Services } from '@/services'
 
 /** Starts the app with the device services that an entry point hands in. */
-export function registerApp(services: Services): void {
+export function registerApp(services: Services): Runtime {
   const runtime = createRuntime(services)
 
   function App(): ReactElement {
@@ -21,4 +22,5 @@ export function registerApp(services: Services): void {
 
   void preventAutoHideAsync()
   registerRootComponent(App)
+  return runtime
 }

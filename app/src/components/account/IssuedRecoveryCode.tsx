@@ -6,25 +6,17 @@ import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
-import { useServices } from '@/lib/runtime/useRuntime'
-import { showToast } from '@/lib/toast/toastStore'
+import { useCopyText } from '@/lib/clipboard/useCopyText'
 import { spacing } from '@/theme'
 
 type Props = { code: string; onDone: () => void }
 
 export function IssuedRecoveryCode({ code, onDone }: Props): ReactElement {
-  const { sharing } = useServices()
   const { shownOnce, keepPrivate, copy, copied, done } = strings.account.recoveryCode
+  const copyText = useCopyText(copied)
   const groups = code.split('-')
   // Spaces make a screen reader spell each group instead of pronouncing it.
   const spelledCode = groups.map((group) => Array.from(group).join(' ')).join(', ')
-
-  function copyCode(): void {
-    sharing.copyText(code).then(
-      () => showToast(copied),
-      () => showToast(strings.common.errors.unexpected),
-    )
-  }
 
   return (
     <>
@@ -37,7 +29,7 @@ export function IssuedRecoveryCode({ code, onDone }: Props): ReactElement {
             </Text>
           ))}
         </View>
-        <Button variant="text" icon="copy-outline" label={copy} onPress={copyCode} />
+        <Button variant="text" icon="copy-outline" label={copy} onPress={() => copyText(code)} />
       </Card>
       <Banner icon="lock-closed-outline" message={keepPrivate} />
       <Button label={done} onPress={onDone} />

@@ -21,6 +21,7 @@ export const account = {
       title: 'When’s your first\u00a0chai?',
       message: 'We’ll send you the day’s top story then.',
     },
+    previewBody: 'The one headline you shouldn’t miss',
     permissionReason:
       'Next, your phone will ask to allow notifications. We use them only for these reminders.',
   },

@@ -1,0 +1,16 @@
+import { formatZonedTime, parseClockTime, serialiseClockTime } from './reminderTime'
+
+const CASES = [
+  ['00:00', '12:00 am IST'],
+  ['07:30', '7:30 am IST'],
+  ['12:15', '12:15 pm IST'],
+  ['23:45', '11:45 pm IST'],
+]
+
+test.each(CASES)('formats %s as %s', (time, expectedText) => {
+  expect(formatZonedTime(time)).toBe(expectedText)
+})
+
+test.each(CASES)('converts %s to the 12-hour clock and back', (time) => {
+  expect(serialiseClockTime(parseClockTime(time))).toBe(time)
+})
