@@ -5,12 +5,12 @@ import { AppLogo } from '@/components/ui/AppLogo'
 import { spacing } from '@/theme'
 
 const MIN_SIZE = 56
-const MAX_SIZE = 248
+const MAX_SIZE = 240
 
 /** Fits the height that the headline and controls leave, and gives way when that is too little. */
 export function Artwork(): ReactElement {
   const [availableHeight, setAvailableHeight] = useState(0)
-  const size = Math.min(availableHeight - spacing.sm, MAX_SIZE)
+  const size = Math.min(availableHeight - spacing.xl, MAX_SIZE)
   return (
     <View
       onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}

@@ -36,7 +36,7 @@ export function CurrentStory({ episode, timeline }: Props): ReactElement {
   const content = (
     <>
       <View style={styles.overline}>
-        <Text variant="label" color="brand">
+        <Text variant="label" color="brand" isScaleCapped>
           {formatChapterTitle(sectionId)}
         </Text>
         {story && <Icon name="chevron-forward" size={13} color="brand" />}

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button'
 import { useBottomInset } from '@/components/ui/contentInsets'
 import { strings } from '@/i18n'
 import type { Episode } from '@/lib/episodes/episode'
+import { useIsNarrow } from '@/lib/layout/useIsNarrow'
 import { useTimeline } from '@/lib/player/hooks'
 import { usePlayerStore } from '@/lib/player/playerStore'
 import { spacing } from '@/theme'
@@ -18,6 +19,7 @@ import { SpeedSheet } from './SpeedSheet'
 import { TransportControls } from './TransportControls'
 
 const MAX_COMPACT_HEIGHT = 700
+const MIN_EQUAL_OPTIONS_WIDTH = 300
 
 /** The controls are fixed to the bottom, so that they stay put when the headline changes. */
 export function EpisodePlayer({ episode }: { episode: Episode }): ReactElement {
@@ -25,6 +27,7 @@ export function EpisodePlayer({ episode }: { episode: Episode }): ReactElement {
   const rate = usePlayerStore((state) => state.rate)
   const paddingBottom = useBottomInset() + spacing.md
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_HEIGHT
+  const optionStyle = [styles.option, !useIsNarrow(MIN_EQUAL_OPTIONS_WIDTH) && styles.equalOption]
   const [openSheet, setOpenSheet] = useState<'speed' | 'chapters' | null>(null)
   const closeSheet = (): void => setOpenSheet(null)
   const { speed, chapters } = strings.player
@@ -47,14 +50,14 @@ export function EpisodePlayer({ episode }: { episode: Episode }): ReactElement {
           label={speed.value(rate)}
           accessibilityLabel={speed.button(rate)}
           onPress={() => setOpenSheet('speed')}
-          style={styles.option}
+          style={optionStyle}
         />
         <Button
           variant="card"
           icon="list"
           label={chapters.title}
           onPress={() => setOpenSheet('chapters')}
-          style={styles.option}
+          style={optionStyle}
         />
       </View>
       <SpeedSheet isOpen={openSheet === 'speed'} onClose={closeSheet} />
@@ -76,12 +79,13 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
     paddingHorizontal: spacing.xl,
   },
-  compactControls: { gap: 0, paddingTop: 0, paddingBottom: spacing.md },
+  compactControls: { gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.md },
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
   },
-  option: { flexGrow: 1, minWidth: 132, paddingHorizontal: spacing.md },
+  option: { flexGrow: 1, paddingHorizontal: spacing.md },
+  equalOption: { flexBasis: 0 },
 })

@@ -34,7 +34,12 @@ export function SpeedSheet({ isOpen, onClose }: Props): ReactElement {
               onPress={() => selectRate(rate)}
               style={[styles.option, { backgroundColor: isSelected ? colors.brand : colors.card }]}
             >
-              <Text variant="cardTitle" color={isSelected ? 'onPrimary' : 'textPrimary'} isCentered>
+              <Text
+                variant="cardTitle"
+                color={isSelected ? 'onPrimary' : 'textPrimary'}
+                isCentered
+                isScaleCapped
+              >
                 {value(rate)}
               </Text>
             </PressableScale>
@@ -47,5 +52,5 @@ export function SpeedSheet({ isOpen, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexGrow: 1, minWidth: '30%', paddingVertical: 20, borderRadius: radii.card },
+  option: { flexGrow: 1, flexBasis: '30%', paddingVertical: 20, borderRadius: radii.card },
 })

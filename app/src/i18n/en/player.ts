@@ -27,7 +27,7 @@ export const player = {
     },
     failed: {
       summary: 'Couldn’t play',
-      message: 'Couldn’t play this episode. We’ve kept your place.',
+      message: 'Couldn’t play this episode.',
     },
   },
   empty: { title: 'Nothing playing', message: 'Tap Listen on any brief to hear it read aloud.' },
