@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen'
+export { TodayScreen as default } from '@/components/today/TodayScreen'

@@ -1,3 +1,11 @@
+import { onForegroundOrReconnect } from '@/lib/network/connectivity'
 import type { Feature } from '@/lib/runtime/types'
 
-export const editionsFeature: Feature = {}
+import { syncRecentEditions } from './offlineSync'
+
+export const editionsFeature: Feature = {
+  start(runtime) {
+    void syncRecentEditions(runtime)
+    return onForegroundOrReconnect(() => void syncRecentEditions(runtime))
+  },
+}

@@ -1,14 +1,25 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
+import { hasErrorCode } from '@/api/ApiError'
 import type { Edition, EditionSummary } from '@/api/types'
 import type { QueryDefinition } from '@/lib/network/createQueryClient'
 import type { Runtime } from '@/lib/runtime/types'
 import { useRuntime } from '@/lib/runtime/useRuntime'
 import type { IsoDate } from '@/lib/time/ist'
 
+import { setPersistedQueryData } from './setPersistedQueryData'
+
+export const EDITION_KEY_PREFIX = 'edition'
+
+const LATEST_CHECK_TIME_KEY = ['latestEditionCheckTime']
+
+export function isEditionNotFoundError(error: unknown): boolean {
+  return hasErrorCode(error, 'EDITION_NOT_FOUND')
+}
+
 export function defineEditionQuery({ api }: Runtime, date: IsoDate): QueryDefinition<Edition> {
   return {
-    queryKey: ['edition', date],
+    queryKey: [EDITION_KEY_PREFIX, date],
     queryFn: async () => (await api.get<Edition>(`/editions/${encodeURIComponent(date)}`)).data,
     meta: { isPersisted: true },
   }
@@ -16,11 +27,13 @@ export function defineEditionQuery({ api }: Runtime, date: IsoDate): QueryDefini
 
 /** Stores the latest edition under its own date, so that each edition is cached once. */
 export function defineLatestEditionIdQuery(runtime: Runtime): QueryDefinition<IsoDate> {
+  const { api, queryClient, services } = runtime
   return {
     queryKey: ['latestEditionId'],
     async queryFn() {
-      const { data: edition } = await runtime.api.get<Edition>('/editions/latest')
-      runtime.queryClient.setQueryData(defineEditionQuery(runtime, edition.id).queryKey, edition)
+      const { data: edition } = await api.get<Edition>('/editions/latest')
+      setPersistedQueryData(queryClient, defineEditionQuery(runtime, edition.id).queryKey, edition)
+      queryClient.setQueryData(LATEST_CHECK_TIME_KEY, services.clock.getNow())
       return edition.id
     },
     meta: { isPersisted: true },
@@ -36,10 +49,26 @@ export function defineRecentEditionsQuery({ api }: Runtime): QueryDefinition<Edi
   }
 }
 
+/** The editions of `month` (YYYY-MM), newest first. */
+export function defineMonthEditionsQuery(
+  { api }: Runtime,
+  month: string,
+): QueryDefinition<EditionSummary[]> {
+  return {
+    queryKey: ['monthEditions', month],
+    queryFn: async () => (await api.get<EditionSummary[]>('/editions', { params: { month } })).data,
+  }
+}
+
 export function useEditionQuery(date: IsoDate): UseQueryResult<Edition> {
   return useQuery(defineEditionQuery(useRuntime(), date))
 }
 
 export function useLatestEditionIdQuery(): UseQueryResult<IsoDate> {
   return useQuery(defineLatestEditionIdQuery(useRuntime()))
+}
+
+/** When the server last named its latest edition; undefined until it has since launch. */
+export function useLatestCheckTime(): number | undefined {
+  return useQuery<number>({ queryKey: LATEST_CHECK_TIME_KEY, queryFn: skipToken }).data
 }

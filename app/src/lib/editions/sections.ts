@@ -14,3 +14,14 @@ export function listStories(sections: Section[]): Story[] {
 export function findStory(edition: Edition, storyId: string): Story | undefined {
   return listStories(edition.sections).find((story) => story.id === storyId)
 }
+
+/** Returns the first visible story after `storyId`, which may itself be in a hidden section. */
+export function findNextStory(
+  edition: Edition,
+  storyId: string,
+  hiddenSections: SectionId[],
+): Story | undefined {
+  const stories = listStories(edition.sections)
+  const nextIndex = stories.findIndex((story) => story.id === storyId) + 1
+  return stories.slice(nextIndex).find((story) => !hiddenSections.includes(story.sectionId))
+}

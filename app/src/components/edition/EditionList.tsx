@@ -1,0 +1,142 @@
+import { type ReactElement, useState } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+
+import { ListenCard } from '@/components/player/ListenCard'
+import { Button } from '@/components/ui/Button'
+import { Card } from '@/components/ui/Card'
+import { useContentStyle } from '@/components/ui/contentInsets'
+import { HeaderGlow } from '@/components/ui/HeaderGlow'
+import { IconButton } from '@/components/ui/IconButton'
+import { Screen } from '@/components/ui/Screen'
+import { useRefreshControl } from '@/components/ui/useRefreshControl'
+import { strings } from '@/i18n'
+import { listStories, listVisibleSections } from '@/lib/editions/sections'
+import { usePreferencesStore } from '@/lib/preferences/preferencesStore'
+import { listSectionCards } from '@/lib/reading/cards'
+import { formatEditionLength } from '@/lib/reading/labels'
+import { spacing } from '@/theme'
+
+import { ArchiveButton } from './ArchiveButton'
+import { BackButton } from './BackButton'
+import { CaughtUp } from './CaughtUp'
+import { Disclaimer } from './Disclaimer'
+import { EditionHeader } from './EditionHeader'
+import { SectionBar, type SectionFilter } from './SectionBar'
+import { SectionCards } from './SectionCards'
+import type { ReaderProps } from './types'
+import { useListScroll } from './useListScroll'
+
+type Props = ReaderProps & {
+  initialCardId: string | undefined
+  onRefresh: () => Promise<unknown>
+  /** `cardId` is the card that the reader has scrolled to, or undefined at the top. */
+  onSwitchMode: (cardId: string | undefined) => void
+}
+
+export function EditionList({
+  edition,
+  isPushed,
+  notices,
+  initialCardId,
+  onRefresh,
+  onSwitchMode,
+}: Props): ReactElement {
+  const hiddenSections = usePreferencesStore((preferences) => preferences.hiddenSections)
+  const [filter, setFilter] = useState<SectionFilter>('all')
+  const { scrollRef, headerVisibility, ...scroll } = useListScroll(initialCardId)
+  const glowStyle = useAnimatedStyle(() => ({ opacity: headerVisibility.get() }))
+  const contentStyle = useContentStyle()
+  const refreshControl = useRefreshControl(onRefresh)
+
+  const visibleSections = listVisibleSections(edition, hiddenSections)
+  const selectedSection = visibleSections.find((section) => section.id === filter)
+  const shownSections = selectedSection ? [selectedSection] : visibleSections
+  const nextSection =
+    selectedSection && visibleSections[visibleSections.indexOf(selectedSection) + 1]
+
+  function changeFilter(newFilter: SectionFilter): void {
+    setFilter(newFilter)
+    scroll.scrollToFirstCard()
+  }
+
+  function switchMode(): void {
+    const cardIds = shownSections.flatMap(listSectionCards).map((card) => card.id)
+    onSwitchMode(scroll.isHeaderHidden ? scroll.findTopCardId(cardIds) : undefined)
+  }
+
+  const modeButton = (
+    <IconButton
+      icon="albums-outline"
+      label={strings.reading.edition.showCards}
+      onPress={switchMode}
+    />
+  )
+
+  return (
+    <Screen>
+      <Animated.View style={[styles.glow, glowStyle]}>
+        <HeaderGlow />
+      </Animated.View>
+      <ScrollView
+        ref={scrollRef}
+        stickyHeaderIndices={[1]}
+        refreshControl={refreshControl}
+        onScroll={scroll.handleScroll}
+        scrollEventThrottle={16}
+      >
+        <View onLayout={scroll.handleHeaderLayout} style={styles.header}>
+          <EditionHeader date={edition.id} isPushed={isPushed}>
+            {!isPushed && <ArchiveButton />}
+            {modeButton}
+          </EditionHeader>
+          {notices}
+          <ListenCard
+            edition={edition}
+            subtitle={formatEditionLength(edition, listStories(visibleSections))}
+          />
+        </View>
+        <SectionBar
+          sectionIds={visibleSections.map((section) => section.id)}
+          filter={selectedSection?.id ?? 'all'}
+          onFilterChange={changeFilter}
+          isStuck={scroll.isHeaderHidden}
+          leading={isPushed && <BackButton />}
+          trailing={modeButton}
+        />
+        <View key={selectedSection?.id} style={contentStyle}>
+          {shownSections.map((section) => (
+            <SectionCards
+              key={section.id}
+              edition={edition}
+              section={section}
+              onCardLayout={scroll.handleCardLayout}
+            />
+          ))}
+          {nextSection ? (
+            <Button
+              variant="card"
+              label={strings.reading.edition.nextSection(
+                strings.common.sectionTitles[nextSection.id],
+              )}
+              trailingIcon="arrow-forward"
+              onPress={() => changeFilter(nextSection.id)}
+            />
+          ) : (
+            <View onLayout={(event) => scroll.handleCardLayout('end', event.nativeEvent.layout)}>
+              <Card>
+                <CaughtUp edition={edition} />
+              </Card>
+            </View>
+          )}
+          <Disclaimer />
+        </View>
+      </ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  glow: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  header: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+})
