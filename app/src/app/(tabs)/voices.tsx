@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen'
+export { VoicesScreen as default } from '@/components/voices/VoicesScreen'

@@ -1,0 +1,51 @@
+import { type ReactElement, useEffect } from 'react'
+
+import { Button } from '@/components/ui/Button'
+import { EmptyState } from '@/components/ui/EmptyState'
+import { ErrorState } from '@/components/ui/ErrorState'
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { strings } from '@/i18n'
+import { useIsOnline } from '@/lib/network/connectivity'
+import { useServices } from '@/lib/runtime/useRuntime'
+import { formatResultCount } from '@/lib/search/formatResultCount'
+import { useStorySearchQuery } from '@/lib/search/queries'
+import { useDebouncedText } from '@/lib/search/useDebouncedText'
+
+import { ResultList } from './ResultList'
+import { ResultsSkeleton } from './ResultsSkeleton'
+import { SearchOfflineState } from './SearchOfflineState'
+
+type Props = { text: string; onClose: () => void }
+
+export function SearchResults({ text, onClose }: Props): ReactElement {
+  const { accessibility } = useServices()
+  const isOnline = useIsOnline()
+  const searchText = useDebouncedText(text)
+  const query = useStorySearchQuery(searchText)
+  const { noResults, searching, browse } = strings.archive.search
+  const stories = query.isPlaceholderData ? undefined : query.data
+  const countLabel = stories && formatResultCount(stories.length, query.hasNextPage)
+
+  useEffect(() => {
+    if (countLabel) accessibility.announce(countLabel)
+  }, [accessibility, countLabel])
+
+  function renderStatus(): ReactElement {
+    if (stories) {
+      const message = noResults.message(searchText)
+      return (
+        <EmptyState icon="search-outline" title={noResults.title} message={message}>
+          <Button label={browse} onPress={onClose} />
+        </EmptyState>
+      )
+    }
+    if (!isOnline) return <SearchOfflineState onClose={onClose} />
+    if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />
+    return <ResultsSkeleton cardCount={4} />
+  }
+
+  if (query.data?.length) {
+    return <ResultList key={searchText} query={query} caption={countLabel ?? searching} />
+  }
+  return <ScreenScrollView keyboardDismissMode="on-drag">{renderStatus()}</ScreenScrollView>
+}

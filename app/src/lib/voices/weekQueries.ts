@@ -1,0 +1,33 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+
+import type { QueryDefinition } from '@/lib/network/createQueryClient'
+import type { Runtime } from '@/lib/runtime/types'
+import { useRuntime } from '@/lib/runtime/useRuntime'
+import type { IsoDate } from '@/lib/time/ist'
+
+import type { VoicesWeek } from './types'
+
+export const WEEK_KEY_PREFIX = 'voicesWeek'
+
+/** A null `weekOf` means the latest week that has pieces, which is the only one stored. */
+export function defineVoicesWeekQuery(
+  { api }: Runtime,
+  weekOf: IsoDate | null,
+): QueryDefinition<VoicesWeek> {
+  return {
+    queryKey: [WEEK_KEY_PREFIX, weekOf],
+    queryFn: async () => (await api.get<VoicesWeek>('/voices', { params: { week: weekOf } })).data,
+    meta: { isPersisted: weekOf === null },
+  }
+}
+
+/** Reads the stored week and sends no request. */
+export function useLatestWeekOf(): IsoDate | undefined {
+  return useQuery({ ...defineVoicesWeekQuery(useRuntime(), null), enabled: false }).data?.weekOf
+}
+
+/** Uses the stored week when `weekOf` names it, so that it is available offline. */
+export function useVoicesWeekQuery(weekOf: IsoDate | null): UseQueryResult<VoicesWeek> {
+  const isLatest = useLatestWeekOf() === weekOf
+  return useQuery(defineVoicesWeekQuery(useRuntime(), isLatest ? null : weekOf))
+}
