@@ -20,6 +20,7 @@ from firstchai.pipeline.feeds.catalogue import CatalogueError
 from firstchai_dev.clock import parse_instant
 from firstchai_dev.databases import DatabaseSettings
 from firstchai_dev.samples.rotation import ROTATION_LENGTH
+from firstchai_dev.seeding.editor import EDITOR_EMAIL, EDITOR_PASSWORD
 from firstchai_dev.seeding.leagues import FULL_LEAGUE_CODE, OPEN_LEAGUE_CODE
 from firstchai_dev.server import ServerOptions, open_dev_server
 from firstchai_dev.storage import open_persistent_storage, open_temporary_storage
@@ -58,11 +59,22 @@ def run_dev_server(
         typer.Option(parser=parse_instant, metavar="ISO", help="Start the clock at this time."),
     ] = None,
     temporary_database: Annotated[
-        bool, typer.Option("--temporary-database", help="Use a new database; drop it at exit.")
+        bool,
+        typer.Option(
+            "--temporary-database",
+            help="Use a new database, dropped at exit, and ignore LLM_ and SPEECH_ settings.",
+        ),
     ] = False,
     seed_days: Annotated[
         int, typer.Option(min=0, max=366, help="The number of days to seed, counting today.")
     ] = ROTATION_LENGTH,
+    audio_days: Annotated[
+        int | None,
+        typer.Option(min=0, help="Seed audio for this many days. The scheduler renders the rest."),
+    ] = None,
+    no_scheduler: Annotated[
+        bool, typer.Option("--no-scheduler", help="Run only the jobs that the console requests.")
+    ] = False,
 ) -> None:
     """Serve First Chai for development. DATABASE_URL, PORT and PUBLIC_BASE_URL are optional."""
     if sources_directory and live_sources:
@@ -76,9 +88,12 @@ def run_dev_server(
             options = ServerOptions(
                 public_base_url=settings.public_base_url or local_url,
                 seed_day_count=seed_days,
+                audio_day_count=audio_days,
+                ignores_real_models=temporary_database,
                 now=now,
                 sources_directory=sources_directory and settings.init_cwd / sources_directory,
                 uses_live_sources=live_sources,
+                job_commands=("worker",) if no_scheduler else ("worker", "scheduler"),
             )
             open_storage = open_temporary_storage if temporary_database else open_persistent_storage
             storage = stack.enter_context(open_storage())
@@ -125,6 +140,7 @@ def _print_addresses(base_url: str, options: ServerOptions) -> None:
     rows = {
         "API": base_url,
         "Editor console": f"{base_url}/console",
+        "Test login": f"{EDITOR_EMAIL} / {EDITOR_PASSWORD}",
         "Podcast feed": f"{base_url}/podcast.xml",
     }
     if options.uses_samples and options.seed_day_count:

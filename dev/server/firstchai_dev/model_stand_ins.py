@@ -12,6 +12,13 @@ from firstchai_dev.samples.replies import collect_prepared_replies
 from firstchai_dev.stand_ins.language_model.server import LanguageModelStandIn
 from firstchai_dev.stand_ins.speech import SpeechStandIn
 
+DEFAULT_MODEL_VALUES: SettingValues = {
+    name: field.default
+    for name, field in Settings.model_fields.items()
+    if name.startswith(("llm_", "speech_"))
+}
+"""Overrides whatever the environment says of a real language model or speech server."""
+
 
 @contextmanager
 def serve_missing_models(settings: Settings) -> Iterator[SettingValues]:

@@ -1,4 +1,4 @@
-"""Assembles the dev server: database, stand-ins, runtime, seeding and application."""
+"""Assembles the dev server: database, stand-ins, runtime, seeding, jobs and application."""
 
 from collections.abc import Iterator
 from contextlib import AbstractContextManager, ExitStack, contextmanager, nullcontext
@@ -17,8 +17,10 @@ from firstchai_dev.application import create_dev_application
 from firstchai_dev.clock import SharedClock
 from firstchai_dev.controls import Controls
 from firstchai_dev.delivery_stand_ins import DeliveryStandIns
-from firstchai_dev.model_stand_ins import serve_missing_models
+from firstchai_dev.job_processes import JobProcesses
+from firstchai_dev.model_stand_ins import DEFAULT_MODEL_VALUES, serve_missing_models
 from firstchai_dev.runtime import RuntimeConfig, SettingValues, create_dev_runtime, load_settings
+from firstchai_dev.seeding.editor import seed_editor
 from firstchai_dev.seeding.plan import plan_real_source_seeding, plan_sample_seeding
 from firstchai_dev.seeding.seeder import Seeder
 from firstchai_dev.sources.directory_sources import DirectorySources
@@ -31,9 +33,13 @@ from firstchai_dev.storage import Storage
 class ServerOptions:
     public_base_url: str
     seed_day_count: int
+    audio_day_count: int | None = None
+    ignores_real_models: bool = False
     now: datetime | None = None
     sources_directory: Path | None = None
     uses_live_sources: bool = False
+    job_commands: tuple[str, ...] = ()
+    """The `firstchai` commands to run as child processes once seeding has ended."""
 
     @property
     def uses_samples(self) -> bool:
@@ -59,6 +65,8 @@ def open_dev_server(storage: Storage, options: ServerOptions) -> Iterator[DevSer
         delivery_stand_ins = DeliveryStandIns(clock)
 
         setting_values = _create_base_values(storage, options)
+        if options.ignores_real_models:
+            setting_values |= DEFAULT_MODEL_VALUES
         base_settings = load_settings(setting_values)
         setting_values |= stack.enter_context(_serve_chosen_sources(options, base_settings, clock))
         setting_values |= stack.enter_context(serve_missing_models(base_settings))
@@ -70,11 +78,20 @@ def open_dev_server(storage: Storage, options: ServerOptions) -> Iterator[DevSer
         runtime = create_dev_runtime(runtime_config)
         stack.callback(runtime.engine.dispose)
         migrate_database(runtime.engine)
+        seed_editor(runtime)
 
         plan_steps = plan_sample_seeding if options.uses_samples else plan_real_source_seeding
         seeder = Seeder(runtime, plan_steps)
         application = create_dev_application(runtime, Controls(clock, seeder, delivery_stand_ins))
-        stack.enter_context(seeder.seed_in_background(options.seed_day_count))
+        jobs = JobProcesses(options.job_commands, runtime_config)
+        stack.callback(jobs.stop_processes)
+        stack.enter_context(
+            seeder.seed_in_background(
+                options.seed_day_count,
+                audio_day_count=options.audio_day_count,
+                on_finish=jobs.start_processes,
+            )
+        )
         yield DevServer(application, runtime)
 
 

@@ -50,6 +50,18 @@ def test_configured_language_model_replaces_the_stand_in(start_dev_server, monke
     assert start_dev_server().runtime.settings.llm_base_url == "https://model.example.com"
 
 
+def test_ignored_real_models_are_replaced_by_stand_ins(start_dev_server, monkeypatch):
+    monkeypatch.setenv("LLM_BASE_URL", "https://model.example.com")
+    monkeypatch.setenv("LLM_API_KEY", "real-key")
+    monkeypatch.setenv("SPEECH_BASE_URL", "https://speech.example.com")
+
+    settings = start_dev_server(ignores_real_models=True).runtime.settings
+
+    assert settings.llm_base_url.startswith("http://127.0.0.1:")
+    assert settings.speech_base_url.startswith("http://127.0.0.1:")
+    assert settings.llm_api_key is None
+
+
 def test_stand_in_replaces_a_configured_smtp_server(start_dev_server, monkeypatch):
     monkeypatch.setenv("SMTP_HOST", "smtp.example.com")
 

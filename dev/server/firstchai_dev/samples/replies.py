@@ -2,6 +2,7 @@
 
 from firstchai_dev.samples.market_days import MARKET_DAYS
 from firstchai_dev.samples.news_days import NEWS_DAYS
+from firstchai_dev.samples.voices_weeks import VOICES_SAMPLES
 from firstchai_dev.stand_ins.language_model.prepared import PreparedReplies
 
 
@@ -21,4 +22,5 @@ def collect_prepared_replies() -> dict[str, PreparedReplies]:
         for mover in day.movers
         if mover.report
     }
-    return story_replies | mover_replies
+    piece_replies = {sample.title: PreparedReplies(piece=sample.piece) for sample in VOICES_SAMPLES}
+    return story_replies | mover_replies | piece_replies

@@ -1,6 +1,5 @@
 """Builds editions through the real pipeline."""
 
-from dataclasses import replace
 from datetime import date, time
 
 from sqlalchemy import delete
@@ -11,10 +10,7 @@ from firstchai.pipeline.edition.build import build_edition, is_build_complete
 from firstchai.pipeline.edition.errors import BuildInProgressError
 from firstchai.pipeline.feeds.models import FeedArticle
 from firstchai.runtime import Runtime
-from firstchai_dev.clock import FixedClock
-from firstchai_dev.runtime import load_settings
-from firstchai_dev.sources.sample_sources import SampleSources
-from firstchai_dev.sources.serving import serve_sources
+from firstchai_dev.seeding.past_runtime import open_past_runtime
 
 PUBLICATION_TIME = time(6)
 
@@ -26,16 +22,12 @@ def ensure_edition(runtime: Runtime, *, edition_date: date) -> None:
 
 
 def build_sample_edition(runtime: Runtime, *, edition_date: date) -> None:
-    """Run the pipeline as of that date's morning, against the sources as they were then.
-
-    The run has its own clock and source stand-ins, so requests served meanwhile are unaffected.
-    """
-    clock = FixedClock(min(combine_ist(edition_date, PUBLICATION_TIME), runtime.clock.get_now()))
+    """Run the pipeline as of that date's morning, against the sources as they were then."""
+    now = min(combine_ist(edition_date, PUBLICATION_TIME), runtime.clock.get_now())
     with runtime.begin_transaction() as session:
         if is_build_complete(session, edition_date=edition_date):
             return
         # Articles of an earlier day that was polled but not built would displace this day's.
-        session.execute(delete(FeedArticle).where(FeedArticle.published_at <= clock.now))
-    with serve_sources(SampleSources(clock)) as source_values:
-        settings = load_settings(runtime.settings.model_dump() | source_values)
-        ensure_edition(replace(runtime, settings=settings, clock=clock), edition_date=edition_date)
+        session.execute(delete(FeedArticle).where(FeedArticle.published_at <= now))
+    with open_past_runtime(runtime, now=now) as past_runtime:
+        ensure_edition(past_runtime, edition_date=edition_date)

@@ -1,13 +1,13 @@
 """Presents the samples as the feeds and exchange files that exist at a clock's time."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime, time, timedelta
 
-from firstchai.clock import Clock, combine_ist, get_ist_date
+from firstchai.clock import Clock, combine_ist, get_ist_date, get_week_start
 from firstchai.editions.enums import SECTION_TITLES, Market, SectionId
 from firstchai.pipeline.article import Region
-from firstchai.pipeline.feeds.catalogue import Catalogue, NewsFeed
+from firstchai.pipeline.feeds.catalogue import Catalogue, NewsFeed, VoicesFeed
 from firstchai.pipeline.feeds.parser import FeedItem
 from firstchai.pipeline.markets.trading_hours import get_closing_time
 from firstchai_dev.samples.market_days import (
@@ -17,6 +17,7 @@ from firstchai_dev.samples.market_days import (
     list_movers,
 )
 from firstchai_dev.samples.news_days import NEWS_DAYS, Report, get_news_day
+from firstchai_dev.samples.voices_weeks import VOICES_SAMPLES, VoicesSample, get_voices_week
 from firstchai_dev.stand_ins.exchange_loaders import GeneratedFiles
 from firstchai_dev.stand_ins.rss import render_rss
 
@@ -53,6 +54,9 @@ class SampleSources:
         self._feeds_by_file_name = {
             f"{_create_slug(feed.name)}.xml": feed for feed in [*NEWS_FEEDS, *MARKETS_BY_FEED]
         }
+        self._voices_samples_by_file_name = {
+            f"{_create_slug(sample.outlet)}.xml": sample for sample in VOICES_SAMPLES
+        }
 
     def build_catalogue(self, base_url: str) -> Catalogue:
         return Catalogue(
@@ -65,14 +69,22 @@ class SampleSources:
                     region=feed.region,
                 )
                 for file_name, feed in self._feeds_by_file_name.items()
-            ]
+            ],
+            voices=[
+                VoicesFeed(
+                    name=sample.outlet, url=f"{base_url}/{file_name}", category=sample.category
+                )
+                for file_name, sample in self._voices_samples_by_file_name.items()
+            ],
         )
 
     def load_feed(self, file_name: str) -> bytes | None:
+        now = self._clock.get_now()
+        if sample := self._voices_samples_by_file_name.get(file_name):
+            return render_rss(sample.outlet, _list_voices_items(sample.outlet, now))
         feed = self._feeds_by_file_name.get(file_name)
         if feed is None:
             return None
-        now = self._clock.get_now()
         return render_rss(feed.name, [*_list_news_items(feed, now), *_list_mover_items(feed, now)])
 
     def load_exchange_file(self, file_name: str) -> bytes | None:
@@ -102,7 +114,17 @@ def _list_mover_items(feed: SampleFeed, now: datetime) -> list[FeedItem]:
     ]
 
 
-def _create_item(report: Report | MoverReport, published_at: datetime) -> FeedItem:
+def _list_voices_items(outlet: str, now: datetime) -> list[FeedItem]:
+    week_of = get_week_start(get_ist_date(now))
+    items = []
+    for sample in get_voices_week(week_of):
+        published_at = combine_ist(week_of + timedelta(days=sample.weekday), time.min)
+        if sample.outlet == outlet and published_at <= now:
+            items.append(replace(_create_item(sample, published_at), author=sample.author))
+    return items
+
+
+def _create_item(report: Report | MoverReport | VoicesSample, published_at: datetime) -> FeedItem:
     url = f"https://example.com/{published_at:%Y/%m/%d}/{_create_slug(report.title)}"
     return FeedItem(title=report.title, url=url, published_at=published_at, text=report.text)
 

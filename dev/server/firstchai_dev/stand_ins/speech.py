@@ -21,7 +21,7 @@ REPORTED_SAMPLE_RATE = 22_050
 SAMPLE_RATE = 16_000
 WORDS_PER_MINUTE = 145
 # Yields about WORDS_PER_MINUTE on news text.
-ESPEAK_SPEED = 130
+ESPEAK_SPEED = 140
 TONE_FREQUENCIES_HZ = (262, 330, 392, 330)
 TONE_AMPLITUDE = 6000
 
@@ -69,8 +69,9 @@ class SpeechStandIn:
 def _run_espeak(text: str, gender: str) -> bytes:
     voice = "en-gb+f3" if gender == "female" else "en-gb"
     command = ["espeak-ng", "-v", voice, "-s", str(ESPEAK_SPEED), "-z", "--stdin", "--stdout"]
+    # In its own session, so that Ctrl-C does not fail a request that is in progress.
     return subprocess.run(
-        command, input=f"{text}\n".encode(), capture_output=True, check=True
+        command, input=f"{text}\n".encode(), capture_output=True, check=True, start_new_session=True
     ).stdout
 
 

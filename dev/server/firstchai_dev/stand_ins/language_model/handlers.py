@@ -1,4 +1,4 @@
-"""Answers each edition task with a prepared reply or, failing that, by extraction."""
+"""Answers each task with a prepared reply or, failing that, by extraction."""
 
 from typing import Any
 
@@ -9,10 +9,12 @@ from firstchai.pipeline.stories.drafting import StoryDraft
 from firstchai.pipeline.stories.ranking import SharpestStory, StoryRanking
 from firstchai.pipeline.validation.figures import extract_figures
 from firstchai.pipeline.validation.words import split_keys, split_sentences
+from firstchai.pipeline.voices.drafting import PieceDraft
 from firstchai.pipeline.writing.task import DraftReply
 from firstchai.pipeline.writing.verification import ClaimCheck, Verification
 from firstchai.pipeline.writing.writer import Source
 from firstchai_dev.stand_ins.language_model.mover_reasons import extract_mover_reason
+from firstchai_dev.stand_ins.language_model.pieces import extract_piece
 from firstchai_dev.stand_ins.language_model.prepared import (
     PreparedByTitle,
     get_by_headline,
@@ -90,6 +92,11 @@ def write_question(prepared: PreparedByTitle, data: PromptData) -> DraftReply[Qu
         return DraftReply[QuestionDraft](draft=replies.question)
     other_questions = [QuestionDraft(**other) for other in data["other_questions"]]
     return DraftReply[QuestionDraft](draft=extract_question(read_source(data), other_questions))
+
+
+def write_piece(prepared: PreparedByTitle, data: PromptData) -> DraftReply[PieceDraft]:
+    piece = get_by_title(prepared, _read_title(data)).piece
+    return DraftReply[PieceDraft](draft=piece or extract_piece(read_source(data), data["author"]))
 
 
 def verify_draft(data: PromptData) -> Verification:

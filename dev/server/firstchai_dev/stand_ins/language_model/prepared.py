@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from firstchai.pipeline.quiz.draft import QuestionDraft
 from firstchai.pipeline.stories.drafting import StoryDraft
+from firstchai.pipeline.voices.drafting import PieceDraft
 
 
 @dataclass(frozen=True)
@@ -12,6 +13,7 @@ class PreparedReplies:
     story: StoryDraft | None = None
     question: QuestionDraft | None = None
     mover_reason: str | None = None
+    piece: PieceDraft | None = None
     is_sharpest: bool = False
 
 

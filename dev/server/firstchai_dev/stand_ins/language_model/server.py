@@ -60,9 +60,11 @@ class LanguageModelStandIn:
             "story": partial(handlers.write_story, prepared),
             "mover_reason": partial(handlers.write_mover_reason, prepared),
             "question": partial(handlers.write_question, prepared),
+            "voices_piece": partial(handlers.write_piece, prepared),
             "claim_verification": handlers.verify_draft,
             "mover_reason_verification": handlers.verify_draft,
             "question_verification": handlers.verify_draft,
+            "voices_verification": handlers.verify_draft,
         }
         self.requests: deque[tuple[str, PromptData]] = deque(maxlen=MAX_RECORDED_REQUEST_COUNT)
         self.application = FastAPI()
