@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from sqlalchemy.schema import CreateSchema
 
 from firstchai.database.engine import CONNECT_TIMEOUT_SECONDS, replace_driver
-from firstchai.delivery.locks import acquire_transaction_lock
+from firstchai.database.locks import acquire_transaction_lock
 from firstchai.jobs.job import QueueName
 from firstchai.runtime import Runtime
 
