@@ -40,7 +40,7 @@ export class DevServer {
     mkdirSync(LOG_DIRECTORY, { recursive: true })
     const logPath = path.join(LOG_DIRECTORY, `server-${port}.log`)
     const child = spawnDevServer(
-      ['--temporary-database', '--now', NOW],
+      ['--temporary-database', '--no-scheduler', '--audio-days', '2', '--now', NOW],
       { PORT: String(port), PUBLIC_BASE_URL: url },
       openSync(logPath, 'w'),
     )
