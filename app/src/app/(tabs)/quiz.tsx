@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen'
+export { QuizTabScreen as default } from '@/components/quiz/QuizTabScreen'

@@ -26,12 +26,14 @@ function createAttempt(quiz: Quiz, { isPractice }: Pick<Attempt, 'isPractice'>):
 
 /** Returns the unfinished attempt at `quiz`, or else a new one that is not stored yet. */
 export function getNextAttempt(runtime: Runtime, quiz: Quiz): Attempt {
+  const isOpen = isQuizOpen(quiz.editionId, runtime.services.clock.getNow())
   const dailyAttempt = getDailyAttempts(runtime)[quiz.editionId]
-  if (dailyAttempt?.status === 'playing') return dailyAttempt
-
+  // Only the server's clock decides, so answers given before the deadline are never discarded.
+  if (dailyAttempt?.status === 'playing' && (isOpen || dailyAttempt.answers.length > 0)) {
+    return dailyAttempt
+  }
   // The server has no record of a refused attempt, so it would count the next one.
-  const isUnplayed = !dailyAttempt || dailyAttempt.status === 'refused'
-  if (isUnplayed && isQuizOpen(quiz.editionId, runtime.services.clock.getNow())) {
+  if (isOpen && (!dailyAttempt || dailyAttempt.status === 'refused')) {
     return createAttempt(quiz, { isPractice: false })
   }
   const unfinishedPractice = getAttempts().find(

@@ -1,7 +1,7 @@
 /** These rules mirror the server's quizzes package, for offline play. The server's result wins. */
 import { getIstTimestamp, type IsoDate } from '@/lib/time/ist'
 
-import type { Attempt, Question, Quiz } from './types'
+import type { Question, Quiz } from './types'
 
 export const QUESTION_COUNT = 5
 
@@ -21,6 +21,17 @@ export function getOutcome(question: Question, answer: number | undefined): Outc
   return answer === question.correctIndex ? 'correct' : 'wrong'
 }
 
+/** A reveal marks the chosen option and, unless the question is void, the correct one. */
+export function getOptionOutcome(
+  question: Question,
+  answer: number | undefined,
+  optionIndex: number,
+): Outcome | null {
+  if (answer === undefined) return null
+  const outcome = getOutcome(question, optionIndex)
+  return optionIndex === answer || outcome === 'correct' ? outcome : null
+}
+
 /** Returns one outcome for each of `answers`. */
 export function getOutcomes({ questions }: Quiz, answers: number[]): Outcome[] {
   return questions
@@ -30,9 +41,4 @@ export function getOutcomes({ questions }: Quiz, answers: number[]): Outcome[] {
 
 export function computeScore(quiz: Quiz, answers: number[]): number {
   return getOutcomes(quiz, answers).filter((outcome) => outcome !== 'wrong').length
-}
-
-/** Voiding only adds points, so the higher score comes from the more recent data. */
-export function getCurrentScore(quiz: Quiz, attempt: Attempt): number {
-  return Math.max(attempt.score, computeScore(quiz, attempt.answers))
 }

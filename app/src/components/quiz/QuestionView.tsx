@@ -1,0 +1,107 @@
+import { type ReactElement, useEffect } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Animated, { FadeIn, FadeInRight } from 'react-native-reanimated'
+
+import { Banner } from '@/components/ui/Banner'
+import { Button } from '@/components/ui/Button'
+import { PressableScale } from '@/components/ui/PressableScale'
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { Text } from '@/components/ui/Text'
+import { strings } from '@/i18n'
+import { useIsScreenReaderEnabled } from '@/lib/accessibility/useIsScreenReaderEnabled'
+import { useIsNarrow } from '@/lib/layout/useIsNarrow'
+import { getOptionOutcome, getOutcome, type Outcome } from '@/lib/quiz/rules'
+import type { Attempt, Question, Quiz } from '@/lib/quiz/types'
+import { useAnswerHandler } from '@/lib/quiz/useAnswerHandler'
+import { useIsQuizOpen } from '@/lib/quiz/useIsQuizOpen'
+import { useServices } from '@/lib/runtime/useRuntime'
+import { durationsMs, spacing } from '@/theme'
+
+import { AnswerOption, getOptionLabel } from './AnswerOption'
+import { PracticeTag } from './PracticeTag'
+
+const REVEAL_DURATIONS_MS: Record<Outcome, number> = { correct: 1_200, void: 1_200, wrong: 2_400 }
+const MAX_LENGTH_AT_HEADLINE_SIZE = 70
+
+type Props = { quiz: Quiz; attempt: Attempt; question: Question; onNext: () => void }
+
+export function QuestionView({ quiz, attempt, question, onNext }: Props): ReactElement {
+  const { accessibility } = useServices()
+  const isScreenReaderEnabled = useIsScreenReaderEnabled()
+  const isOpen = useIsQuizOpen(attempt.date)
+  const isTextSmall = useIsNarrow() || question.text.length > MAX_LENGTH_AT_HEADLINE_SIZE
+  const chooseOption = useAnswerHandler(quiz, attempt, question)
+  const answer = attempt.answers[quiz.questions.indexOf(question)]
+  const outcome = answer === undefined ? null : getOutcome(question, answer)
+  const labels = strings.quiz.question
+
+  useEffect(() => accessibility.announce(question.text), [accessibility, question.text])
+
+  useEffect(() => {
+    if (!outcome || isScreenReaderEnabled) return
+    const timeout = setTimeout(onNext, REVEAL_DURATIONS_MS[outcome])
+    return () => clearTimeout(timeout)
+  }, [isScreenReaderEnabled, onNext, outcome])
+
+  return (
+    <ScreenScrollView>
+      <Animated.View entering={FadeInRight.duration(durationsMs.transition)} style={styles.content}>
+        <View style={styles.overline}>
+          <Text variant="label" color="brand">
+            {strings.common.sectionTitles[question.sectionId]}
+          </Text>
+          {(attempt.isPractice || !isOpen) && <PracticeTag />}
+        </View>
+        <Text
+          role="heading"
+          variant={isTextSmall ? 'sectionTitle' : 'headline'}
+          style={styles.question}
+        >
+          {question.text}
+        </Text>
+        {question.isVoid && <Banner icon="gift-outline" message={labels.voidNote} />}
+        {question.options.map((text, index) => {
+          const optionOutcome = getOptionOutcome(question, answer, index)
+          return (
+            <PressableScale
+              key={index}
+              aria-label={getOptionLabel(text, optionOutcome)}
+              disabled={outcome !== null}
+              onPress={() => chooseOption(index)}
+            >
+              <AnswerOption text={text} index={index} outcome={optionOutcome} />
+            </PressableScale>
+          )
+        })}
+      </Animated.View>
+      {outcome && isScreenReaderEnabled && (
+        <Button
+          label={attempt.status === 'playing' ? labels.next : labels.finish}
+          onPress={onNext}
+        />
+      )}
+      {outcome && (
+        <Animated.View accessible entering={FadeIn} style={styles.source}>
+          <Text variant="label" color="textSecondary">
+            {labels.source}
+          </Text>
+          <Text color="textSecondary">{question.storyHeadline}</Text>
+        </Animated.View>
+      )}
+    </ScreenScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: spacing.lg },
+  overline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    minHeight: spacing.xl,
+  },
+  question: { marginTop: -spacing.xs, marginBottom: spacing.md },
+  source: { gap: spacing.xs, marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+})
