@@ -47,7 +47,7 @@ export function LeagueStandings(): ReactElement {
   }
   return (
     <View style={styles.cards}>
-      <StaleContentBanner query={query} />
+      <StaleContentBanner query={query} updatedAt={list.asOf} />
       {list.leagues.map((league) => (
         <StandingsCard key={league.id} league={league} isCurrent={list.date === today} />
       ))}

@@ -1,27 +1,24 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
+import { typography } from '@/theme'
 
 type Props = { nickname: string; isSelf: boolean }
 
 export function MemberName({ nickname, isSelf }: Props): ReactElement {
   return (
-    <View style={styles.line}>
-      <Text variant="control" style={styles.nickname}>
-        {nickname}
-      </Text>
+    <Text variant="control">
+      {isSelf ? `${nickname} ` : nickname}
       {isSelf && (
-        <Text variant="captionStrong" color="brand">
+        <Text variant="captionStrong" color="brand" style={styles.marker}>
           {strings.leagues.row.you}
         </Text>
       )}
-    </View>
+    </Text>
   )
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  nickname: { maxWidth: '100%' },
-})
+// The marker shares the nickname's line, so it must not change that line's height.
+const styles = StyleSheet.create({ marker: { lineHeight: typography.control.lineHeight } })

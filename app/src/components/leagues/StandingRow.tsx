@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/Button'
@@ -22,14 +22,21 @@ type Props = {
   standing: Standing
   /** Adds a Play button to the reader's own row while it has no result. */
   canPlay?: boolean
+  isPinned?: boolean
 }
 
-export function StandingRow({ standing, canPlay = false }: Props): ReactElement {
+export const StandingRow = memo(function StandingRow({
+  standing,
+  canPlay = false,
+  isPinned = false,
+}: Props): ReactElement {
   const colors = useColors()
   const hasAvatar = !useIsNarrow()
-  const isStacked = useIsNarrow(MIN_SINGLE_LINE_WIDTH)
+  const isTextLarge = useIsNarrow(MIN_SINGLE_LINE_WIDTH)
+  // The pinned row covers the list, so at a large text size it drops the nickname to fit one line.
+  const isStacked = isTextLarge && !isPinned
   const { nickname, isSelf, result } = standing
-  const { noValue, play, spokenPlay } = strings.leagues.row
+  const { you, noValue, play, spokenPlay } = strings.leagues.row
   return (
     <View style={[styles.row, isSelf && { backgroundColor: colors.brandSubtle }]}>
       <View
@@ -39,19 +46,25 @@ export function StandingRow({ standing, canPlay = false }: Props): ReactElement 
         style={[styles.line, styles.content]}
       >
         <Text
-          variant="bodyStrong"
+          variant={isTextLarge ? 'sectionTitle' : 'bodyStrong'}
           color={result?.rank === 1 ? 'brand' : 'textSecondary'}
           isTabular
           isCentered
           isScaleCapped
-          style={styles.rank}
+          style={isTextLarge ? styles.largeRank : styles.rank}
         >
           {result?.rank ?? noValue}
         </Text>
         {hasAvatar && <Avatar nickname={nickname} isSelf={isSelf} />}
         <View style={[styles.fill, !isStacked && styles.line]}>
           <View style={!isStacked && styles.fill}>
-            <MemberName nickname={nickname} isSelf={isSelf} />
+            {isTextLarge && isPinned ? (
+              <Text variant="control" color="brand">
+                {you}
+              </Text>
+            ) : (
+              <MemberName nickname={nickname} isSelf={isSelf} />
+            )}
           </View>
           {result && (
             <View style={[styles.result, !isStacked && styles.reversed]}>
@@ -77,7 +90,7 @@ export function StandingRow({ standing, canPlay = false }: Props): ReactElement 
       )}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   row: {
@@ -92,6 +105,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, minHeight: 56, paddingVertical: spacing.sm },
   fill: { flex: 1 },
   rank: { minWidth: 30, marginRight: -spacing.xs },
+  largeRank: { minWidth: 40 },
   result: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   reversed: { flexDirection: 'row-reverse' },
   playButton: { minHeight: sizes.touchTarget, marginRight: -spacing.xs },

@@ -1,3 +1,5 @@
+import { formatCount } from './formatCount'
+
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd']
 
 function formatOrdinal(rank: number): string {
@@ -5,20 +7,21 @@ function formatOrdinal(rank: number): string {
   return `${rank}${isTeen ? 'th' : (ORDINAL_SUFFIXES[rank % 10] ?? 'th')}`
 }
 
-function formatCount(count: number, singular: string): string {
-  return `${count} ${singular}${count === 1 ? '' : 's'}`
+function formatPlayedCount(playedCount: number, memberCount: number): string {
+  if (playedCount === 0) return 'No one has played yet'
+  return `${playedCount} of ${memberCount} ${playedCount === 1 ? 'has' : 'have'} played`
 }
 
 export const leagues = {
   ordinal: formatOrdinal,
-  playedCount: (playedCount: number, memberCount: number): string =>
-    `${playedCount} of ${memberCount} ${playedCount === 1 ? 'has' : 'have'} played`,
+  playedCount: formatPlayedCount,
   pastPlayedCount: (playedCount: number, memberCount: number): string =>
     `${playedCount} of ${memberCount} had played`,
   list: {
     title: 'Leagues',
     emptyTitle: 'Who knows the news best?',
-    emptyMessage: 'Take on your friends, class or office in the daily quiz, and settle it by chai.',
+    emptyMessage:
+      'Take on your friends, class or office in the daily quiz. Last place buys the chai.',
     playPrompt: 'Play today’s quiz to get your rank.',
     removed: (name: string): string =>
       `You’re no longer in “${name}”. It was deleted, or its owner removed you.`,
@@ -46,7 +49,7 @@ export const leagues = {
     shortTitle: 'Create',
     title: 'Create a league',
     message: (maxMemberCount: number): string =>
-      `You’ll get a code to share. There’s room for ${maxMemberCount} players.`,
+      `You’ll get a code to share with your friends, class or office. Up to ${maxMemberCount} can play.`,
     submit: 'Create league',
   },
   join: {
@@ -107,6 +110,7 @@ export const leagues = {
     search: 'Find a member',
     searchPlaceholder: 'Nickname',
     owner: 'Owner',
+    weeklyTotal: (week: string, total: number): string => `${week}: ${formatCount(total, 'point')}`,
     remove: (nickname: string): string => `Remove ${nickname}`,
     noMatchTitle: 'No one by that name',
     noMatchMessage: 'They may have changed their nickname.',

@@ -12,15 +12,8 @@ export function getRankingKey(leagueId: string): QueryKey {
   return [...RANKINGS_KEY, leagueId]
 }
 
-/** Preserves dataUpdatedAt, because a local edit makes the standings no newer. */
-function updateCachedData<Data>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  update: (data: Data) => Data,
-): void {
-  const state = queryClient.getQueryState<Data>(queryKey)
-  if (!state?.data) return
-  queryClient.setQueryData(queryKey, update(state.data), { updatedAt: state.dataUpdatedAt })
+function updateList(queryClient: QueryClient, update: (list: LeagueList) => LeagueList): void {
+  queryClient.setQueryData<LeagueList>(LEAGUE_LIST_KEY, (list) => list && update(list))
 }
 
 /** Cancels first: invalidation alone reuses a first load in flight, which may predate a change. */
@@ -36,8 +29,8 @@ export function findCachedLeague(queryClient: QueryClient, leagueId: string): Le
 }
 
 export function storeLeague(queryClient: QueryClient, league: League): void {
-  updateCachedData<LeagueList>(queryClient, LEAGUE_LIST_KEY, ({ date, leagues, removals }) => ({
-    date,
+  updateList(queryClient, ({ leagues, removals, ...list }) => ({
+    ...list,
     leagues: leagues.some(({ id }) => id === league.id)
       ? leagues.map((summary) => (summary.id === league.id ? { ...summary, ...league } : summary))
       : [...leagues, { ...league, rank: null, playedCount: 0, standings: [] }],
@@ -47,11 +40,12 @@ export function storeLeague(queryClient: QueryClient, league: League): void {
   const queryKey = getRankingKey(league.id)
   const isRejoining = queryClient.getQueryData(queryKey) === null
   if (isRejoining) queryClient.removeQueries({ queryKey })
-  else updateCachedData<Ranking>(queryClient, queryKey, (ranking) => ({ ...ranking, league }))
+  else queryClient.setQueryData<Ranking>(queryKey, (ranking) => ranking && { ...ranking, league })
 }
 
 export function evictMember(queryClient: QueryClient, leagueId: string, userId: string): void {
-  updateCachedData<Ranking>(queryClient, getRankingKey(leagueId), (ranking) => {
+  queryClient.setQueryData<Ranking | null>(getRankingKey(leagueId), (ranking) => {
+    if (!ranking) return undefined
     const entries = ranking.entries.filter((entry) => entry.userId !== userId)
     return { ...ranking, entries, league: { ...ranking.league, memberCount: entries.length } }
   })
@@ -59,8 +53,8 @@ export function evictMember(queryClient: QueryClient, leagueId: string, userId: 
 
 /** Removes the league's summary, and its removal notice, from the list. */
 export function evictFromList(queryClient: QueryClient, leagueId: string): void {
-  updateCachedData<LeagueList>(queryClient, LEAGUE_LIST_KEY, ({ date, leagues, removals }) => ({
-    date,
+  updateList(queryClient, ({ leagues, removals, ...list }) => ({
+    ...list,
     leagues: leagues.filter(({ id }) => id !== leagueId),
     removals: removals.filter(({ id }) => id !== leagueId),
   }))

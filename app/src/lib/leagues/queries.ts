@@ -28,11 +28,12 @@ export function defineLeagueListQuery(runtime: Runtime): QueryDefinition<LeagueL
   return {
     queryKey: LEAGUE_LIST_KEY,
     async queryFn() {
-      const date = getIstDate(services.clock.getNow())
+      const asOf = services.clock.getNow()
       const { data: leagues } = await api.get<LeagueSummary[]>('/leagues')
       const previousList = queryClient.getQueryData<LeagueList>(LEAGUE_LIST_KEY)
       evictUnlistedRankings(queryClient, leagues)
-      return { date, leagues, removals: previousList ? findRemovals(previousList, leagues) : [] }
+      const removals = previousList ? findRemovals(previousList, leagues) : []
+      return { asOf, date: getIstDate(asOf), leagues, removals }
     },
     staleTime: 0,
     meta: { isPersisted: true },

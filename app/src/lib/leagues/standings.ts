@@ -3,7 +3,7 @@ import { QUESTION_COUNT } from '@/lib/quiz/rules'
 
 import type { LeagueSummary, Period, Ranking, RankingEntry } from './types'
 
-const MAX_DURATION_IN_SECONDS = 299
+const MAX_SECONDS_WITHOUT_MINUTES = 299
 
 type Result = { rank: number; score: string; duration?: string; spokenScore: string }
 
@@ -25,7 +25,7 @@ function getDailyResult(entry: Pick<RankingEntry, 'rank' | 'score' | 'durationMs
   if (rank === null || score === null || durationMs === null) return null
   const { seconds, minutes, spokenScore } = strings.leagues.row
   const durationSec = Math.round(durationMs / 1000)
-  const isLong = durationSec > MAX_DURATION_IN_SECONDS
+  const isLong = durationSec > MAX_SECONDS_WITHOUT_MINUTES
   return {
     rank,
     score: formatScore(score),

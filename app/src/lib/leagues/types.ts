@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types'
-import type { IsoDate } from '@/lib/time/ist'
+import type { Instant, IsoDate } from '@/lib/time/ist'
 
 export type League = Schemas['LeagueResponse']
 export type LeagueSummary = Schemas['LeagueSummaryResponse']
@@ -9,6 +9,7 @@ export type RankingEntry = Schemas['RankingEntryResponse']
 export type Period = 'day' | 'week'
 
 export type LeagueList = {
+  asOf: Instant
   /** The IST date that the summaries' standings are for. */
   date: IsoDate
   leagues: LeagueSummary[]

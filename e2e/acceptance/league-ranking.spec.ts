@@ -1,0 +1,107 @@
+import type { WebSocketRoute } from '@playwright/test'
+
+import { expect, test } from '../support/fixtures'
+import {
+  createApiUser,
+  createLeague,
+  getLiveLabel,
+  launchFullLeague,
+  launchLeague,
+  submitScore,
+  waitForStoredRanking,
+} from '../support/leagues'
+
+const RIVAL_ROW = { name: '1st, filter_kaapi, 5 out of 5 in 38 seconds' }
+const MAX_RENDERED_ROW_COUNT = 150
+// The height of 250 rows, in points.
+const SCROLL_DISTANCE = 14_000
+
+test('a score from a second device appears without a refresh', async ({ device, page, server }) => {
+  const rival = createApiUser(server, 'filter_kaapi')
+  await launchLeague(device, (await createLeague('Team A', device, [rival])).id)
+
+  await submitScore(rival, 5, 38_000)
+
+  await expect(page.getByRole('listitem', RIVAL_ROW)).toBeVisible()
+})
+
+test('a score submitted while the socket is down appears after it reconnects', async ({
+  device,
+  page,
+  server,
+}) => {
+  const sockets: WebSocketRoute[] = []
+  await page.routeWebSocket(/\/live$/, (socket) => {
+    sockets.push(socket)
+    socket.connectToServer()
+  })
+  const rival = createApiUser(server, 'filter_kaapi')
+  await launchLeague(device, (await createLeague('Team A', device, [rival])).id)
+
+  await Promise.all(sockets.map((socket) => socket.close({ code: 4408 })))
+  await submitScore(rival, 5, 38_000)
+
+  await expect(page.getByRole('listitem', RIVAL_ROW)).toBeVisible()
+  await expect(getLiveLabel(page)).toBeVisible()
+})
+
+test('a league that is deleted while open is explained', async ({ device, page, server }) => {
+  const owner = createApiUser(server, 'filter_kaapi')
+  const league = await createLeague('Team A', owner, [device])
+  await launchLeague(device, league.id)
+
+  await owner.sendRequest('DELETE', `/leagues/${league.id}`)
+
+  await expect(page.getByText('You’re no longer in this league')).toBeVisible()
+})
+
+test('an offline cold start shows the cached ranking with its time', async ({
+  device,
+  page,
+  server,
+}) => {
+  const rival = createApiUser(server, 'filter_kaapi')
+  const league = await createLeague('Team A', device, [rival])
+  await submitScore(rival, 5, 38_000)
+  await launchLeague(device, league.id)
+  await waitForStoredRanking(page)
+  await device.setAirplaneMode(true)
+
+  await device.launch(`/leagues/${league.id}`)
+
+  await expect(page.getByText('You’re offline. Last updated 7:12 am IST.')).toBeVisible()
+  await expect(page.getByRole('listitem', RIVAL_ROW)).toBeVisible()
+  await expect(getLiveLabel(page)).toBeHidden()
+})
+
+test('the own row is pinned only while it is off screen', async ({ device, page }) => {
+  await launchFullLeague(device)
+  const ownRows = page.getByRole('listitem', { name: '(you)' })
+  const listedOwnRow = page.getByRole('list').getByRole('listitem', { name: '(you)' })
+  await expect(ownRows.last()).toBeInViewport()
+  await expect(listedOwnRow).not.toBeInViewport()
+
+  await expect(async () => {
+    await page.getByRole('list').getByRole('listitem').last().scrollIntoViewIfNeeded()
+    expect(await listedOwnRow.count()).toBe(1)
+  }).toPass()
+  await listedOwnRow.evaluate((row) => row.scrollIntoView({ block: 'center' }))
+
+  await expect(ownRows).toHaveCount(1)
+})
+
+test('a league of 300 renders only the rows near the viewport', async ({ device, page }) => {
+  await launchFullLeague(device)
+  await page.getByRole('radio', { name: 'This week' }).click()
+  const list = page.getByRole('list')
+
+  await expect(async () => {
+    const scrollOffset = await list.evaluate((element) => {
+      element.scrollTop = element.scrollHeight
+      return element.scrollTop
+    })
+    expect(scrollOffset).toBeGreaterThan(SCROLL_DISTANCE)
+  }).toPass({ intervals: [100] })
+
+  await expect.poll(() => list.getByRole('listitem').count()).toBeLessThan(MAX_RENDERED_ROW_COUNT)
+})
