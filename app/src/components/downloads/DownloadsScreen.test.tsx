@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { createTestRuntime } from '@test/createTestRuntime'
 import { serveEditions, YESTERDAY } from '@test/factories/editions'
 import { createDownload, createEpisode } from '@test/factories/episodes'
 import { advanceTime, quitApp, renderApp } from '@test/renderApp'
+import { pressControl } from '@test/userActions'
 
 const episode = createEpisode()
 
@@ -16,14 +17,10 @@ beforeEach(() => {
   serveEditions(runtime.server)
 })
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }))
-  await advanceTime()
-}
-
 describe('download toggle', () => {
   beforeEach(async () => {
     await renderApp(runtime)
+    await screen.findByText(/^Listen in/)
     await pressControl('Download episode', 'switch')
   })
 

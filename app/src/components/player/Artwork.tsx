@@ -7,7 +7,7 @@ import { spacing } from '@/theme'
 const MIN_SIZE = 56
 const MAX_SIZE = 240
 
-/** Fits the height that the headline and controls leave, and gives way when that is too little. */
+/** Fills the height that the headline and controls leave. It is omitted below MIN_SIZE. */
 export function Artwork(): ReactElement {
   const [availableHeight, setAvailableHeight] = useState(0)
   const size = Math.min(availableHeight - spacing.xl, MAX_SIZE)

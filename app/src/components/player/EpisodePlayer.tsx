@@ -21,7 +21,7 @@ import { TransportControls } from './TransportControls'
 const MAX_COMPACT_HEIGHT = 700
 const MIN_EQUAL_OPTIONS_WIDTH = 300
 
-/** The controls are fixed to the bottom, so that they stay put when the headline changes. */
+/** The controls are fixed to the bottom, so that a new headline does not move them. */
 export function EpisodePlayer({ episode }: { episode: Episode }): ReactElement {
   const timeline = useTimeline(episode)
   const rate = usePlayerStore((state) => state.rate)

@@ -12,7 +12,7 @@ import { useToday } from '@/lib/time/useClock'
 
 type Props = { episode: Episode; timeline: Timeline }
 
-/** The time left, or why it is not running down. An earlier day's episode also gives its date. */
+/** The remaining time, or the cause of a stall. An earlier day's episode also gives its date. */
 export function MiniPlayerStatus({ episode, timeline }: Props): ReactElement {
   const problem = usePlaybackProblem(episode)
   const isBuffering = usePlaybackStore((state) => state.status === 'buffering')

@@ -6,6 +6,7 @@ import { usePreferencesStore } from '@/lib/preferences/preferencesStore'
 import { createTestRuntime } from '@test/createTestRuntime'
 import { createEdition, serveEditions, TODAY } from '@test/factories/editions'
 import { advanceTime, quitApp, renderApp } from '@test/renderApp'
+import { pressControl } from '@test/userActions'
 
 let runtime
 let audioPlayer
@@ -15,11 +16,6 @@ beforeEach(() => {
   audioPlayer = runtime.services.audioPlayer
   serveEditions(runtime.server)
 })
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }))
-  await advanceTime()
-}
 
 function reportStatus(status) {
   act(() => audioPlayer.getLastSession().options.onStatusChange(status))
@@ -80,7 +76,7 @@ describe('Player', () => {
     [80, 'Headline 2'],
     [140, 'Headline 3'],
     [270, 'How the markets closed, and what moved'],
-    [420, 'That’s the brief. You’re caught up.'],
+    [420, 'That’s the whole brief.'],
   ])('at %d s shows "%s"', async (positionSec, expected) => {
     await playUntil(positionSec)
 

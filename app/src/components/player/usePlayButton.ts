@@ -14,8 +14,9 @@ export function usePlayButton(episode: Episode): PlayButtonProps {
   const isFinished = useIsFinished(useTimeline(episode))
   const { play, pause, replay } = strings.player
   if (isActive) return { icon: 'pause', label: pause, onPress: pausePlayback }
-  const onPress = (): void => playEpisode(runtime, episode)
-  return isFinished
-    ? { icon: 'refresh', label: replay, onPress }
-    : { icon: 'play', label: play, onPress }
+  return {
+    icon: 'play',
+    label: isFinished ? replay : play,
+    onPress: () => playEpisode(runtime, episode),
+  }
 }

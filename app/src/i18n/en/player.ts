@@ -17,7 +17,7 @@ export const player = {
   credit: (date: string): string => `${date}. Read by an AI voice.`,
   greeting: 'Good morning. Here’s your brief.',
   markets: 'How the markets closed, and what moved',
-  finished: 'That’s the brief. You’re caught up.',
+  finished: 'That’s the whole brief.',
   openStoryHint: 'Opens the story',
   buffering: 'Buffering…',
   problems: {
@@ -71,7 +71,7 @@ export const player = {
     progress: (percent: number): string => `Downloading, ${percent}%`,
     failed: 'Download failed. Tap to try again.',
     policy: (dayCount: number): string =>
-      `The latest episode downloads by itself on Wi-Fi. Downloads are deleted after ${dayCount} days.`,
+      `On Wi-Fi, the latest episode downloads by itself. Downloads are deleted after ${dayCount} days.`,
     playHint: 'Plays the episode',
     deleteOne: (date: string): string => `Delete ${date}`,
     cancelOne: (date: string): string => `Cancel ${date}`,

@@ -12,7 +12,7 @@ export type Download = { episode: Episode; savedAt: number }
 type DownloadsState = {
   /** At most one for each edition, newest edition first. */
   downloads: Download[]
-  /** The newest edition that was ever downloaded or cancelled. Only later ones download unasked. */
+  /** The newest edition ever downloaded or cancelled. Later ones download automatically. */
   lastHandledEditionId: IsoDate
 }
 
