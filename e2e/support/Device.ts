@@ -23,6 +23,8 @@ export class Device {
     await page.addInitScript((storageKey) => {
       window.previewOptions = JSON.parse(localStorage.getItem(storageKey) ?? '{}')
     }, OPTIONS_STORAGE_KEY)
+    // When PREVIEW_URL is a running Metro, its reload messages would restart the app mid-test.
+    await page.routeWebSocket(/\/(hot|message)\b/, () => {})
     // Storage belongs to an origin, so an empty page is opened there before the app.
     await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }))
     await page.goto(`${process.env.PREVIEW_URL}/blank`)

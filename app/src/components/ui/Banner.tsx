@@ -51,5 +51,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: { paddingVertical: 14 },
   fill: { flex: 1 },
-  action: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  action: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
 })
