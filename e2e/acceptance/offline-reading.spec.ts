@@ -1,17 +1,14 @@
 import { TODAY } from '../support/DevServer'
 import { fetchEdition, getStory } from '../support/editions'
 import { expect, test } from '../support/fixtures'
+import { waitForStoredQueries } from '../support/queryStorage'
 
 const STORED_EDITION_COUNT = 7
 const OLDEST_STORED_DATE = '2027-01-02'
 
 test.beforeEach(async ({ device, page }) => {
   await device.launch()
-  await page.waitForFunction(
-    (count) =>
-      localStorage.getItem('firstchai.queries')?.match(/\["editionRevision"/g)?.length === count,
-    STORED_EDITION_COUNT,
-  )
+  await waitForStoredQueries(page, 'editionRevision', STORED_EDITION_COUNT)
 })
 
 test('an offline cold start shows Today', async ({ device, page, server }) => {

@@ -1,11 +1,11 @@
-import type { Locator } from '@playwright/test'
-
 import type { Edition } from '../../app/src/api/types'
 import { captureScreen } from '../support/captureScreen'
+import { captureWhenVisible } from '../support/captureWhenVisible'
 import type { Device } from '../support/Device'
 import { TODAY } from '../support/DevServer'
 import { fetchEdition, getStory, getStoryRoute, overrideEdition } from '../support/editions'
 import { expect, test } from '../support/fixtures'
+import { createLongText } from '../support/longText'
 import { tapNotification } from '../support/push'
 
 const CORRECTION = {
@@ -13,12 +13,6 @@ const CORRECTION = {
   storyId: null,
   note: 'We first said foreign investors bought ₹3,240 crore. The figure is ₹2,340 crore.',
   createdAt: '2027-01-08T03:12:00Z',
-}
-
-function createLongText(length: number): string {
-  return 'Thiruvananthapuram Semiconductor wins a ₹1,24,500 crore order. '
-    .repeat(10)
-    .slice(0, length)
 }
 
 function applyMaximumLengths(edition: Edition): void {
@@ -45,11 +39,6 @@ function applyUnusualMarkets(edition: Edition): void {
   ]
   edition.marketCorrections = [{ ...CORRECTION, note: 'We first gave Wednesday’s Sensex close.' }]
   edition.sections[2]!.reviewedAt = CORRECTION.createdAt
-}
-
-async function captureWhenVisible(device: Device, locator: Locator, name: string): Promise<void> {
-  await expect(locator.filter({ visible: true }).first()).toBeVisible()
-  await captureScreen(device, name)
 }
 
 async function launchAtCard(device: Device, cardId: string): Promise<void> {
@@ -94,6 +83,16 @@ test('today without its edition', async ({ device, page, server }) => {
   await captureWhenVisible(device, page.getByText('A new brief is ready'), 'today/new-edition')
   await page.getByRole('button', { name: 'Switch to swipe cards' }).click()
   await captureScreen(device, 'swipe/new-edition')
+})
+
+test('today scrolled when a new edition arrives', async ({ device, page, server }) => {
+  await overrideEdition(page, server, await fetchEdition(server, '2027-01-07'))
+  await device.launch()
+  await page.getByRole('article').nth(2).scrollIntoViewIfNeeded()
+  await page.unrouteAll()
+  await device.setAirplaneMode(true)
+  await device.setAirplaneMode(false)
+  await captureWhenVisible(device, page.getByText('Read now'), 'today/new-edition-scrolled')
 })
 
 test('today after a notification about a hidden story', async ({ device, page, server }) => {

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { ListenCard } from '@/components/player/ListenCard'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
-import { useContentStyle } from '@/components/ui/contentInsets'
+import { useBottomInset, useContentStyle } from '@/components/ui/contentInsets'
 import { HeaderGlow } from '@/components/ui/HeaderGlow'
 import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
@@ -15,7 +15,7 @@ import { listStories, listVisibleSections } from '@/lib/editions/sections'
 import { usePreferencesStore } from '@/lib/preferences/preferencesStore'
 import { listSectionCards } from '@/lib/reading/cards'
 import { formatEditionLength } from '@/lib/reading/labels'
-import { spacing } from '@/theme'
+import { floatingShadow, radii, spacing } from '@/theme'
 
 import { ArchiveButton } from './ArchiveButton'
 import { BackButton } from './BackButton'
@@ -38,6 +38,7 @@ export function EditionList({
   edition,
   isPushed,
   notices,
+  offer,
   initialCardId,
   onRefresh,
   onSwitchMode,
@@ -47,6 +48,7 @@ export function EditionList({
   const { scrollRef, headerVisibility, ...scroll } = useListScroll(initialCardId)
   const glowStyle = useAnimatedStyle(() => ({ opacity: headerVisibility.get() }))
   const contentStyle = useContentStyle()
+  const bottomInset = useBottomInset()
   const refreshControl = useRefreshControl(onRefresh)
 
   const visibleSections = listVisibleSections(edition, hiddenSections)
@@ -81,6 +83,8 @@ export function EditionList({
       <ScrollView
         ref={scrollRef}
         stickyHeaderIndices={[1]}
+        // A banner that appears in the hidden header must not move the text being read.
+        maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
         refreshControl={refreshControl}
         onScroll={scroll.handleScroll}
         scrollEventThrottle={16}
@@ -90,6 +94,7 @@ export function EditionList({
             {!isPushed && <ArchiveButton />}
             {modeButton}
           </EditionHeader>
+          {offer}
           {notices}
           <ListenCard
             edition={edition}
@@ -104,10 +109,11 @@ export function EditionList({
           leading={isPushed && <BackButton />}
           trailing={modeButton}
         />
-        <View key={selectedSection?.id} style={contentStyle}>
+        <View style={contentStyle}>
           {shownSections.map((section) => (
             <SectionCards
-              key={section.id}
+              // A new filter remounts the cards, so that each reports its layout again.
+              key={`${filter}/${section.id}`}
               edition={edition}
               section={section}
               onCardLayout={scroll.handleCardLayout}
@@ -132,11 +138,21 @@ export function EditionList({
           <Disclaimer />
         </View>
       </ScrollView>
+      {scroll.isHeaderHidden && (
+        <View style={[styles.floatingOffer, { bottom: bottomInset + spacing.sm }]}>{offer}</View>
+      )}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  floatingOffer: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    borderRadius: radii.card,
+    boxShadow: floatingShadow,
+  },
   header: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 })

@@ -9,4 +9,6 @@ export type ReaderProps = {
   isPushed: boolean
   /** Banners for the space under the header. */
   notices: ReactNode
+  /** A banner that stays on screen however far the reader has scrolled. */
+  offer?: ReactNode
 }

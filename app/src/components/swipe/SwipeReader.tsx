@@ -30,7 +30,13 @@ type Props = ReaderProps & {
   onSwitchMode: (cardId: string | undefined) => void
 }
 
-export function SwipeReader({ edition, isPushed, notices, onSwitchMode }: Props): ReactElement {
+export function SwipeReader({
+  edition,
+  isPushed,
+  notices,
+  offer,
+  onSwitchMode,
+}: Props): ReactElement {
   const { accessibility } = useServices()
   const bottomInset = useBottomInset()
   const hiddenSections = usePreferencesStore((preferences) => preferences.hiddenSections)
@@ -92,6 +98,7 @@ export function SwipeReader({ edition, isPushed, notices, onSwitchMode }: Props)
               onPress={() => onSwitchMode(index === 0 ? undefined : cards[index]?.id)}
             />
           </EditionHeader>
+          {offer}
           {notices}
         </ScrollView>
         <SwipeProgress index={index} count={cards.length} onIndexChange={showCard} />

@@ -8,6 +8,7 @@ import { EditionSkeleton } from '@/components/edition/EditionSkeleton'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { ErrorState } from '@/components/ui/ErrorState'
+import { StaleContentBanner } from '@/components/ui/StaleContentBanner'
 import { strings } from '@/i18n'
 import { isEditionNotFoundError } from '@/lib/editions/queries'
 import { adoptLatestEdition } from '@/lib/reading/adoption'
@@ -17,7 +18,9 @@ import { pinEdition, useTodayStore } from '@/lib/reading/todayStore'
 import { useRuntime } from '@/lib/runtime/useRuntime'
 import { useToday } from '@/lib/time/useClock'
 
-import { TodayNotices } from './TodayNotices'
+import { ArrivalBanner } from './ArrivalBanner'
+import { HiddenStoryOffer } from './HiddenStoryOffer'
+import { NewEditionOffer } from './NewEditionOffer'
 
 function MissingEditionState({ query }: { query: UseQueryResult }): ReactElement {
   const { title, message, action } = strings.reading.today.empty
@@ -46,13 +49,26 @@ export function TodayScreen(): ReactElement {
       </EditionPlaceholder>
     )
   }
+  const latestId = latestIdQuery.data ?? edition.id
   return (
     <View onTouchStart={() => pinEdition(edition.id)} style={styles.screen}>
       <EditionReader
         key={edition.id}
         edition={edition}
         isPushed={false}
-        notices={<TodayNotices edition={edition} latestIdQuery={latestIdQuery} />}
+        notices={
+          <>
+            <ArrivalBanner latestEditionId={latestId} hasRefreshFailed={latestIdQuery.isError} />
+            <StaleContentBanner query={latestIdQuery} />
+          </>
+        }
+        offer={
+          latestId > edition.id ? (
+            <NewEditionOffer editionId={latestId} />
+          ) : (
+            <HiddenStoryOffer edition={edition} />
+          )
+        }
         onRefresh={() => adoptLatestEdition(runtime)}
       />
     </View>

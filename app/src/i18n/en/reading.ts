@@ -15,7 +15,7 @@ export const reading = {
     hiddenStory: (section: string): string => `From ${section}, which you’ve hidden`,
     empty: {
       title: 'The first brief is on its way',
-      message: (time: string): string => `A new one arrives every morning by ${time} IST.`,
+      message: (time: string): string => `One arrives each morning by ${time} IST.`,
       action: 'Check again',
     },
   },
