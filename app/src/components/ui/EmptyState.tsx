@@ -41,6 +41,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  iconCircle: { padding: 22, marginBottom: spacing.sm, borderRadius: radii.pill },
+  iconCircle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 80,
+    height: 80,
+    marginBottom: spacing.sm,
+    borderRadius: radii.pill,
+  },
   actions: { gap: spacing.sm, minWidth: 200, maxWidth: '100%', marginTop: spacing.md },
 })
