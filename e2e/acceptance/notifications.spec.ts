@@ -10,8 +10,6 @@ import { expect, test } from '../support/fixtures'
 import { listScheduled, setPushState, tapNotification } from '../support/push'
 
 const REMINDER_INSTANT = `${TODAY}T07:30:00+05:30`
-// The scheduler enqueues deliveries once a minute of real time.
-const DELIVERY_TIMEOUT_MS = 150_000
 
 type ApnsNotification = {
   token: string
@@ -23,10 +21,14 @@ async function fetchSharpestStory(server: DevServer): Promise<Story> {
   return sections.flatMap(({ stories }) => stories).find(({ id }) => id === sharpestStoryId)!
 }
 
-async function listApnsNotifications(
+/** Sends the pushes that are due at `now`, and returns all that APNs has received for `token`. */
+async function sendDuePushes(
   server: DevServer,
   token: string,
+  now: string,
 ): Promise<ApnsNotification[]> {
+  await server.setClock(now)
+  await server.sendRequest('POST', '/dev/morning-pushes')
   const outbox: { apns: ApnsNotification[] } = await server.sendRequest('GET', '/dev/outbox')
   return outbox.apns.filter((notification) => notification.token === token)
 }
@@ -59,7 +61,6 @@ test('a server push at 07:30 names the sharpest headline and opens Today', async
   page,
   server,
 }) => {
-  test.slow()
   const story = await fetchSharpestStory(server)
   const token = randomBytes(32).toString('hex')
   await device.launch('/settings')
@@ -67,12 +68,10 @@ test('a server push at 07:30 names the sharpest headline and opens Today', async
   await setPushState(page, { token: { token, platform: 'ios' } })
   await expect.poll(() => listScheduled(page, 'morning')).toEqual([])
 
-  await server.setClock(REMINDER_INSTANT)
-  await expect
-    .poll(() => listApnsNotifications(server, token), { timeout: DELIVERY_TIMEOUT_MS })
-    .toMatchObject([{ payload: { aps: { alert: { body: story.headline } } } }])
-  const [notification] = await listApnsNotifications(server, token)
-  await tapNotification(page, notification!.payload.body)
+  expect(await sendDuePushes(server, token, `${TODAY}T07:29:00+05:30`)).toEqual([])
+  const notifications = await sendDuePushes(server, token, REMINDER_INSTANT)
+  expect(notifications.map(({ payload }) => payload.aps.alert.body)).toEqual([story.headline])
+  await tapNotification(page, notifications[0]!.payload.body)
   await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible()
 })
 

@@ -10,7 +10,9 @@ from fastapi import APIRouter, Depends, Request
 from pydantic import BeforeValidator
 
 from firstchai.api.schema import Schema
+from firstchai.delivery.push.morning import send_morning_pushes
 from firstchai.errors import ApiError
+from firstchai.runtime import Runtime
 from firstchai_dev.clock import SharedClock, parse_instant
 from firstchai_dev.delivery_stand_ins import DeliveryStandIns, Outbox
 from firstchai_dev.faults import CONTROLS_PREFIX, Fault
@@ -44,6 +46,7 @@ class ClockResponse(Schema):
 
 @dataclass(frozen=True)
 class Controls:
+    runtime: Runtime
     clock: SharedClock
     seeder: Seeder
     delivery_stand_ins: DeliveryStandIns
@@ -97,6 +100,12 @@ def seed_current_day(controls: ControlsDependency, audio: bool = False) -> None:
     """Answer once the clock's day is built. Audio is opt-in, because it takes the longest."""
     if failures := controls.seeder.seed_current_day(includes_audio=audio):
         raise SeedingFailedError("; ".join(failures))
+
+
+@router.post("/morning-pushes", status_code=HTTPStatus.NO_CONTENT)
+def send_due_morning_pushes(controls: ControlsDependency) -> None:
+    """Run the job that the scheduler enqueues each minute, for a server started without one."""
+    send_morning_pushes(controls.runtime)
 
 
 @router.get("/outbox", response_model=None)

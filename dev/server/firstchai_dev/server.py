@@ -82,7 +82,8 @@ def open_dev_server(storage: Storage, options: ServerOptions) -> Iterator[DevSer
 
         plan_steps = plan_sample_seeding if options.uses_samples else plan_real_source_seeding
         seeder = Seeder(runtime, plan_steps)
-        application = create_dev_application(runtime, Controls(clock, seeder, delivery_stand_ins))
+        controls = Controls(runtime, clock, seeder, delivery_stand_ins)
+        application = create_dev_application(runtime, controls)
         jobs = JobProcesses(options.job_commands, runtime_config)
         stack.callback(jobs.stop_processes)
         stack.enter_context(
