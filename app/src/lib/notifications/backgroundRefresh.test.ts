@@ -67,3 +67,12 @@ test('sends no request after the reader’s data was cleared', async () => {
   await refreshInBackground(runtime)
   expect(runtime.server.history).toHaveLength(0)
 })
+
+test('downloads the episode on Wi-Fi', async () => {
+  runtime.services.network.setState({ isWifi: true })
+  void refreshInBackground(runtime)
+  await jest.advanceTimersByTimeAsync(100)
+  expect(runtime.services.episodeFiles.requests.map(({ url }) => url)).toEqual([
+    createEdition().audio.url,
+  ])
+})

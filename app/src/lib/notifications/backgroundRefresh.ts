@@ -1,30 +1,40 @@
 import { isAccountActive } from '@/lib/account/accountStore'
+import { syncDownloads } from '@/lib/downloads/sync'
 import { syncRecentEditions } from '@/lib/editions/offlineSync'
 import { defineLatestEditionIdQuery } from '@/lib/editions/queries'
+import { findCachedEpisode } from '@/lib/episodes/episode'
 import { restoreLocalData } from '@/lib/runtime/lifecycle'
 import type { Runtime } from '@/lib/runtime/types'
 import { getIstDate } from '@/lib/time/ist'
 
 import { syncNotifications } from './sync'
 
-/** Puts today's headline in a local reminder. It runs with or without the UI, on one runtime. */
+async function fetchLatestEdition(runtime: Runtime): Promise<void> {
+  const query = defineLatestEditionIdQuery(runtime)
+  // React Query pauses a retry until the app is in the foreground.
+  await runtime.queryClient.cancelQueries({ queryKey: query.queryKey, fetchStatus: 'paused' })
+  await runtime.queryClient.query({ ...query, staleTime: 0, retry: false })
+}
+
+/**
+ * Puts today's headline in a local reminder, then prepares the brief for offline use. It runs with
+ * or without the UI, on the same runtime.
+ */
 export async function refreshInBackground(runtime: Runtime): Promise<void> {
-  const { queryClient, queryStorage, services } = runtime
   await restoreLocalData(runtime)
   if (!isAccountActive()) return
 
-  const latestQuery = defineLatestEditionIdQuery(runtime)
-  if (queryClient.getQueryData(latestQuery.queryKey) === getIstDate(services.clock.getNow())) {
-    return syncNotifications(runtime)
-  }
+  // Audio is the last part of an edition to arrive.
+  const isOutdated = !findCachedEpisode(runtime, getIstDate(runtime.services.clock.getNow()))
   try {
-    // React Query pauses a retry until the app is in the foreground.
-    await queryClient.cancelQueries({ queryKey: latestQuery.queryKey, fetchStatus: 'paused' })
-    await queryClient.query({ ...latestQuery, staleTime: 0, retry: false })
+    if (isOutdated) await fetchLatestEdition(runtime)
   } finally {
     await syncNotifications(runtime)
   }
-  // This also drops the oldest edition, so storage stays bounded while the app is never opened.
-  await syncRecentEditions(runtime)
-  await queryStorage.save()
+  if (isOutdated) {
+    // This also drops the oldest edition, so storage stays bounded while the app is never opened.
+    await syncRecentEditions(runtime)
+    await runtime.queryStorage.save()
+  }
+  await syncDownloads(runtime)
 }

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow'
+
 import type { Edition } from '@/api/types'
 import { defineEditionQuery } from '@/lib/editions/queries'
 import { findStory } from '@/lib/editions/sections'
@@ -7,7 +9,6 @@ import { combineUnsubscribes } from '@/lib/runtime/combineUnsubscribes'
 import type { Runtime } from '@/lib/runtime/types'
 import { getIstDate, type IsoDate } from '@/lib/time/ist'
 import type { Unsubscribe } from '@/services/types'
-import { shallow } from 'zustand/shallow'
 
 /** What decides the times and text of notifications. */
 export type ScheduleInputs = {
