@@ -33,7 +33,7 @@ test('onboarding a fresh install leads to Today, with no leagues or badges', asy
   await selectTab(page, 'Leagues')
   await expect(page.getByRole('button', { name: 'Create a league' })).toBeVisible()
   await selectTab(page, 'Profile')
-  await expect(page.getByText('0 of 5')).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Locked' })).toHaveCount(5)
 })
 
 test('onboarding refuses profanity that underscores split', async ({ freshDevice, page }) => {

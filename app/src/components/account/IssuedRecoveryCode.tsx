@@ -22,12 +22,10 @@ export function IssuedRecoveryCode({ code, onDone }: Props): ReactElement {
     <>
       <Text color="textSecondary">{shownOnce}</Text>
       <Card style={styles.card}>
-        <View accessible role="group" aria-label={spelledCode} style={styles.groups}>
-          {groups.map((group, index) => (
-            <Text key={index} variant="tileTitle" isScaleCapped style={styles.group}>
-              {group}
-            </Text>
-          ))}
+        <View accessible role="group" aria-label={spelledCode}>
+          <Text variant="headline" isCentered isScaleCapped style={styles.code}>
+            {`${groups.slice(0, 2).join('-')}\n${groups.slice(2).join('-')}`}
+          </Text>
         </View>
         <Button variant="text" icon="copy-outline" label={copy} onPress={() => copyText(code)} />
       </Card>
@@ -39,6 +37,5 @@ export function IssuedRecoveryCode({ code, onDone }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xl, paddingBottom: spacing.xs, paddingHorizontal: spacing.xs },
-  groups: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
-  group: { fontSize: 19, lineHeight: 26, letterSpacing: 1 },
+  code: { lineHeight: 38, letterSpacing: 3 },
 })

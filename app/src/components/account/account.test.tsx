@@ -106,7 +106,7 @@ describe('the recovery code', () => {
   test('gives way to an offer to replace it when the sheet is reopened', async () => {
     await pressControl('I’ve saved it')
     await pressControl('Recovery code')
-    expect(screen.queryByText('ABCD')).toBeNull()
+    expect(screen.queryByText(/ABCD/)).toBeNull()
     expect(screen.getByText(/Your current code stops working/)).toBeOnTheScreen()
   })
 

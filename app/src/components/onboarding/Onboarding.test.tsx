@@ -123,11 +123,19 @@ test('hides an unticked section', async () => {
   expect(usePreferencesStore.getState().hiddenSections).toEqual(['stock_market'])
 })
 
+test('sets a suggested reminder time with one tap', async () => {
+  await renderApp(runtime)
+  await submitNickname('Harshit')
+  await pressControl('Continue')
+  await pressControl('7:30 am', 'radio')
+  expect(usePreferencesStore.getState().reminderTime).toBe('07:30')
+})
+
 test('gives the reason before it asks for permission', async () => {
   await renderApp(runtime)
   await submitNickname('Harshit')
   await pressControl('Continue')
-  expect(screen.getByText(/your phone will ask to allow notifications/)).toBeOnTheScreen()
+  expect(screen.getByText(/We use them only for these reminders/)).toBeOnTheScreen()
   expect(runtime.services.push.state.promptCount).toBe(0)
 
   await pressControl('Continue')

@@ -14,7 +14,7 @@ const MIN_REGULAR_HEIGHT = 700
 type Props = {
   title: string
   message: string
-  /** Omitted on a short screen. */
+  /** Omitted on a short screen and with large text. */
   illustration?: ReactNode
   onContinue: () => void
   isBusy?: boolean
@@ -30,7 +30,8 @@ export function StepLayout({
   children,
 }: Props): ReactElement {
   const { accessibility } = useServices()
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT
+  const { height } = useWindowDimensions()
+  const isCompact = height / accessibility.getFontScale() < MIN_REGULAR_HEIGHT
   const scrollViewRef = useRef<ScrollView>(null)
 
   useEffect(() => accessibility.announce(title), [accessibility, title])

@@ -21,9 +21,10 @@ export const account = {
       title: 'When’s your first\u00a0chai?',
       message: 'We’ll send you the day’s top story then.',
     },
+    suggestedTimes: 'Suggested times',
     previewBody: 'The one headline you shouldn’t miss',
     permissionReason:
-      'Next, your phone will ask to allow notifications. We use them only for these reminders.',
+      'Allow notifications when your phone asks. We use them only for these reminders.',
   },
   nickname: {
     label: 'Nickname',
@@ -65,11 +66,11 @@ export const account = {
     welcome: (nickname: string): string => `Welcome back, ${nickname}`,
   },
   revoked: {
-    title: 'You’ve moved to another phone',
+    title: 'You’ve moved to another\u00a0phone',
     message:
       'Your recovery code was used, so your nickname, streak, badges and leagues now live there.',
     startAfresh: 'Start afresh',
-    note: 'This clears saved stories, downloads and settings here. To move back, enter your recovery code on the next screen.',
+    note: 'This clears saved stories, downloads and settings here. To move back, enter your recovery code next.',
   },
   deletion: {
     row: 'Delete my data',

@@ -25,7 +25,7 @@ export const notifications = {
     save: (time: string): string => `Remind me at ${time}`,
   },
   permission: {
-    message: 'Notifications are off, so your reminders can’t reach you.',
+    message: 'Notifications are off, so we can’t remind you.',
     request: 'Turn on',
     openSettings: 'Open settings',
   },

@@ -67,7 +67,7 @@ export const settings = {
       delivery: {
         title: 'For reminders and messages',
         subtitle:
-          'This phone’s notification token, your reminder choices and a record of what we sent. If you join on WhatsApp, we keep your number until you send STOP.',
+          'This phone’s notification token, your reminder choices and a record of what we sent. If you join on WhatsApp, we keep your number until you send STOP, then a scrambled copy for 14 days.',
       },
       phone: {
         title: 'Only on this phone',
