@@ -17,6 +17,7 @@ from firstchai.console.application import mount_console
 from firstchai.database.changes import ChangeListener
 from firstchai.delivery.router import router as delivery_router
 from firstchai.editions.router import router as editions_router
+from firstchai.leagues.ranking_loader import RankingLoader
 from firstchai.leagues.router import router as leagues_router
 from firstchai.logs import configure_logging
 from firstchai.podcast.router import router as podcast_router
@@ -73,6 +74,7 @@ def create_application(runtime: Runtime) -> FastAPI:
     application.state.runtime = runtime
     application.state.change_listener = ChangeListener(runtime.settings.database_url)
     application.state.content_cache = ContentCache(application.state.change_listener)
+    application.state.ranking_loader = RankingLoader(runtime)
     mount_console(application, runtime)
     mount_public_pages(application)
     return application

@@ -25,6 +25,7 @@ def test_ranking_describes_the_league_and_every_member(client, owner, league, me
         "date": "2027-01-08",
         "userId": league["ownerId"],
         "league": league | {"memberCount": 2},
+        "successorId": get_profile(client, member)["id"],
         "entries": [
             {
                 "userId": get_profile(client, member)["id"],
@@ -54,6 +55,16 @@ def test_ranking_matches_its_published_schema(client, owner, league):
     ranking = get_ranking(client, owner, league)
 
     assert RankingResponse.model_validate(ranking).model_dump(mode="json") == ranking
+
+
+def test_only_member_has_no_successor(client, owner, league):
+    assert get_ranking(client, owner, league)["successorId"] is None
+
+
+def test_successor_is_the_earliest_member_whatever_their_rank(client, owner, league, member):
+    post_attempt(client, create_member(client, league, "leader"))
+
+    assert get_ranking(client, owner, league)["successorId"] == get_profile(client, member)["id"]
 
 
 def test_ranking_orders_by_score_then_duration_then_submission(client, clock, owner, league):

@@ -12,6 +12,17 @@ from firstchai.leagues.models import MAX_LEAGUES_PER_USER, MAX_MEMBER_COUNT, Lea
 from firstchai.leagues.notifications import notify_league
 from firstchai.users.models import User
 
+SUCCESSOR_ID = (
+    select(Membership.user_id)
+    .where(Membership.league_id == League.id, Membership.user_id != League.owner_id)
+    # With the bare column, PostgreSQL may scan every league's memberships in primary key order.
+    .order_by(Membership.id + 0)
+    .limit(1)
+    .correlate(League)
+    .scalar_subquery()
+)
+"""A league's earliest member other than its owner."""
+
 
 def is_member(session: Session, *, league_id: UUID, user_id: UUID) -> bool:
     condition = exists().where(Membership.league_id == league_id, Membership.user_id == user_id)
@@ -59,7 +70,7 @@ def remove_memberships(session: Session, *, league_ids: list[UUID], user_id: UUI
     session.execute(
         update(League)
         .where(League.id.in_(league_ids), League.owner_id == user_id)
-        .values(owner_id=member_ids.order_by(Membership.id).limit(1).scalar_subquery())
+        .values(owner_id=SUCCESSOR_ID)
     )
 
 

@@ -1,30 +1,64 @@
 """Builds league responses for a member."""
 
+import json
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import ARRAY, LargeBinary, Row, any_, bindparam, cast, func, select, true
 from sqlalchemy.orm import Session
 
 from firstchai.clock import get_ist_date, get_week_start
 from firstchai.leagues.errors import LeagueNotFoundError
+from firstchai.leagues.memberships import SUCCESSOR_ID
 from firstchai.leagues.models import League, Membership
 from firstchai.leagues.rankings import ENTRIES_JSON, STANDINGS_QUERY
 from firstchai.leagues.schemas import LeagueResponse, LeagueSummaryResponse
 from firstchai.public_urls import get_invite_page_url
 from firstchai.settings import Settings
 from firstchai.users.device import Device
-from firstchai.users.service import USER_ID_QUERY, check_device_not_revoked
+from firstchai.users.models import User
 
 MEMBER_COUNT = select(func.count()).where(Membership.league_id == League.id).correlate(League)
-MEMBERSHIPS_QUERY = select(
-    League.id, League.name, League.code, League.owner_id, MEMBER_COUNT.label("member_count")
-).join_from(League, Membership)
-USER_LEAGUES_QUERY = MEMBERSHIPS_QUERY.where(Membership.user_id == bindparam("user_id"))
-RANKING_QUERY = MEMBERSHIPS_QUERY.add_columns(
-    Membership.user_id, ENTRIES_JSON.label("entries_json")
-).where(League.id == bindparam("league_id"), Membership.user_id == USER_ID_QUERY.scalar_subquery())
+LEAGUE_COLUMNS = (
+    League.id,
+    League.name,
+    League.code,
+    League.owner_id,
+    MEMBER_COUNT.label("member_count"),
+)
+USER_LEAGUES_QUERY = (
+    select(*LEAGUE_COLUMNS)
+    .join_from(League, Membership)
+    .where(Membership.user_id == bindparam("user_id"))
+)
+HASH_ARRAY = ARRAY(LargeBinary)
+DEVICE_ID_HASHES = bindparam("device_id_hashes", type_=HASH_ARRAY)
+CALLERS = (
+    select(
+        func.array_agg(User.device_id_hash).label("device_id_hashes"),
+        func.array_agg(User.id).label("user_ids"),
+    )
+    .join_from(User, Membership)
+    .where(
+        # The subquery hides the array's length, with which PostgreSQL would replan every call.
+        User.device_id_hash == any_(cast(select(DEVICE_ID_HASHES).scalar_subquery(), HASH_ARRAY)),
+        Membership.league_id == bindparam("league_id"),
+    )
+    .having(func.count() > 0)
+    .subquery()
+)
+"""One row with the requesting devices that belong to members, or no row if none does."""
+RANKING_QUERY = (
+    select(
+        *LEAGUE_COLUMNS,
+        CALLERS,
+        SUCCESSOR_ID.label("successor_id"),
+        ENTRIES_JSON.label("entries_json"),
+    )
+    .join_from(League, CALLERS, true())
+    .where(League.id == bindparam("league_id"))
+)
 
 
 def build_league_response(
@@ -37,29 +71,34 @@ def build_league_response(
     return _convert_league_row(row, settings)
 
 
-def render_ranking_json(
-    session: Session, *, league_id: UUID, device: Device, now: datetime, settings: Settings
-) -> str:
-    """Serialise a RankingResponse.
+def render_rankings(
+    session: Session, *, league_id: UUID, devices: set[Device], now: datetime, settings: Settings
+) -> dict[Device, str]:
+    """Serialise a RankingResponse for each of devices that belongs to a member.
 
     PostgreSQL serialises the entries, because 300 models would triple the cost of the request.
     """
     today = get_ist_date(now)
     parameters = {
         "league_id": league_id,
-        "device_id_hash": device.id_hash,
+        "device_id_hashes": [device.id_hash for device in devices],
         "today": today,
         "first_date": get_week_start(today),
     }
     row = session.connection().execute(RANKING_QUERY, parameters).first()
     if row is None:
-        check_device_not_revoked(session, device=device)
-        raise LeagueNotFoundError
+        return {}
     league_json = _convert_league_row(row, settings).model_dump_json()
-    return (
-        f'{{"asOf":"{now.isoformat()}","date":"{today}","userId":"{row.user_id}",'
-        f'"league":{league_json},"entries":{row.entries_json}}}'
+    shared_fields = (
+        f'"asOf":"{now.isoformat()}","date":"{today}","league":{league_json},'
+        f'"successorId":{json.dumps(row.successor_id, default=str)},"entries":{row.entries_json}'
     )
+    user_ids = dict(zip(row.device_id_hashes, row.user_ids, strict=True))
+    return {
+        device: f'{{"userId":"{user_ids[device.id_hash]}",{shared_fields}}}'
+        for device in devices
+        if device.id_hash in user_ids
+    }
 
 
 def list_league_summaries(

@@ -3,17 +3,14 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Response
+from fastapi import APIRouter, Path, Request, Response
 
 from firstchai.api.dependencies import ClientAddressDependency, RuntimeDependency
 from firstchai.leagues import live, service
 from firstchai.leagues.errors import CodeNotFoundError
 from firstchai.leagues.models import MAX_MEMBER_COUNT
-from firstchai.leagues.responses import (
-    build_league_response,
-    list_league_summaries,
-    render_ranking_json,
-)
+from firstchai.leagues.ranking_loader import RankingLoader
+from firstchai.leagues.responses import build_league_response, list_league_summaries
 from firstchai.leagues.schemas import (
     JoinLeagueRequest,
     LeagueNameRequest,
@@ -51,15 +48,10 @@ def list_leagues(
 
 
 @router.get("/{id}/ranking", response_model=RankingResponse)
-def read_ranking(
-    league_id: LeagueId, runtime: RuntimeDependency, device: DeviceDependency
-) -> Response:
+async def read_ranking(request: Request, league_id: LeagueId, device: DeviceDependency) -> Response:
     """Rank the members, for members only. The WebSocket /leagues/{id}/live signals changes."""
-    now = runtime.clock.get_now()
-    with runtime.begin_transaction() as session:
-        body = render_ranking_json(
-            session, league_id=league_id, device=device, now=now, settings=runtime.settings
-        )
+    loader: RankingLoader = request.app.state.ranking_loader
+    body = await loader.load_ranking(league_id=league_id, device=device)
     return Response(body, media_type="application/json")
 
 

@@ -66,5 +66,7 @@ class RankingResponse(Schema):
     user_id: UUID
     """The caller's public id."""
     league: LeagueResponse
+    successor_id: UUID | None
+    """The member who becomes owner if the owner leaves; null when there is no other member."""
     entries: list[RankingEntryResponse]
     """Every member: today's players in rank order, then the others in join order."""
