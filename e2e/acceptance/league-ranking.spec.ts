@@ -1,4 +1,4 @@
-import type { WebSocketRoute } from '@playwright/test'
+import type { Locator, Page, WebSocketRoute } from '@playwright/test'
 
 import { expect, test } from '../support/fixtures'
 import {
@@ -12,9 +12,15 @@ import {
 } from '../support/leagues'
 
 const RIVAL_ROW = { name: '1st, filter_kaapi, 5 out of 5 in 38 seconds' }
-const MAX_RENDERED_ROW_COUNT = 150
-// The height of 250 rows, in points.
-const SCROLL_DISTANCE = 14_000
+const MAX_RENDERED_ROW_COUNT = 100
+
+/** The list grows as it measures rows, so one scroll does not reach a distant `row`. */
+async function scrollUntilRendered(page: Page, row: Locator): Promise<void> {
+  await expect(async () => {
+    await page.getByRole('list').evaluate((list) => (list.scrollTop += list.clientHeight))
+    expect(await row.count()).toBeGreaterThan(0)
+  }).toPass({ intervals: [0] })
+}
 
 test('a score from a second device appears without a refresh', async ({ device, page, server }) => {
   const rival = createApiUser(server, 'filter_kaapi')
@@ -81,27 +87,26 @@ test('the own row is pinned only while it is off screen', async ({ device, page 
   await expect(ownRows.last()).toBeInViewport()
   await expect(listedOwnRow).not.toBeInViewport()
 
-  await expect(async () => {
-    await page.getByRole('list').getByRole('listitem').last().scrollIntoViewIfNeeded()
-    expect(await listedOwnRow.count()).toBe(1)
-  }).toPass()
+  await scrollUntilRendered(page, listedOwnRow)
   await listedOwnRow.evaluate((row) => row.scrollIntoView({ block: 'center' }))
 
   await expect(ownRows).toHaveCount(1)
 })
 
-test('a league of 300 renders only the rows near the viewport', async ({ device, page }) => {
-  await launchFullLeague(device)
-  await page.getByRole('radio', { name: 'This week' }).click()
-  const list = page.getByRole('list')
+for (const fontScale of [1, 2]) {
+  test(`a league of 300 is virtualised at font scale ${fontScale}`, async ({ device, page }) => {
+    await device.setOptions({ fontScale })
+    const [response] = await Promise.all([
+      page.waitForResponse('**/ranking', { timeout: 0 }),
+      launchFullLeague(device),
+    ])
+    const lastRowName = `${(await response.json()).entries[299].nickname}, not played`
+    const toggle = page.getByRole('button', { name: 'yet to play' })
 
-  await expect(async () => {
-    const scrollOffset = await list.evaluate((element) => {
-      element.scrollTop = element.scrollHeight
-      return element.scrollTop
-    })
-    expect(scrollOffset).toBeGreaterThan(SCROLL_DISTANCE)
-  }).toPass({ intervals: [100] })
+    await scrollUntilRendered(page, toggle)
+    await toggle.click()
+    await scrollUntilRendered(page, page.getByRole('listitem', { name: lastRowName, exact: true }))
 
-  await expect.poll(() => list.getByRole('listitem').count()).toBeLessThan(MAX_RENDERED_ROW_COUNT)
-})
+    await expect.poll(() => page.getByRole('listitem').count()).toBeLessThan(MAX_RENDERED_ROW_COUNT)
+  })
+}

@@ -108,3 +108,27 @@ test('the owner removes a member', async ({ device, page, server }) => {
   await expect(page.getByRole('listitem')).toHaveText([/early_bird/])
   expect(await member.sendRequest('GET', '/leagues')).toEqual([])
 })
+
+test('deleting a league returns to an empty list', async ({ device, page }) => {
+  await createLeague('Team A', device)
+  await device.launch('/leagues')
+  await page.getByRole('button', { name: 'Team A' }).click()
+  await selectLeagueOption(page, 'Delete league')
+
+  await page.getByRole('button', { name: 'Delete league' }).click()
+
+  await expect(page.getByRole('heading', { name: 'Who knows the news best?' })).toBeVisible()
+  await expect(page.getByText('Team A')).toHaveCount(0)
+})
+
+test('an open sheet closes when the owner deletes the league', async ({ device, page, server }) => {
+  const owner = createApiUser(server, 'filter_kaapi')
+  const league = await createLeague('Team A', owner, [device])
+  await launchLeague(device, league.id)
+  await selectLeagueOption(page, 'Leave league')
+
+  await owner.sendRequest('DELETE', `/leagues/${league.id}`)
+
+  await expect(page.getByRole('button', { name: 'Go to Leagues' })).toBeVisible()
+  await expect(page.getByRole('dialog')).toBeHidden()
+})

@@ -90,6 +90,8 @@ test('list and ranking', async ({ device, page, server }) => {
   await page.getByText('Third Floor Chai Club').click()
   await page.getByRole('radio', { name: 'This week' }).click()
   await captureScreen(device, 'leagues/week')
+  // Other screenshots show the sample league too.
+  await device.sendRequest('DELETE', '/users/me')
 })
 
 test('full league', async ({ device }) => {

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   content: { flex: 1, minHeight: 56, paddingVertical: spacing.sm },
   fill: { flex: 1 },
-  rank: { minWidth: 30, marginRight: -spacing.xs },
+  rank: { minWidth: 34, marginRight: -spacing.xs },
   largeRank: { minWidth: 40 },
   result: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   reversed: { flexDirection: 'row-reverse' },
