@@ -17,7 +17,7 @@ const ICONS: Record<BadgeType, IconName> = {
   first_quiz: 'flag',
   perfect_5: 'star',
   streak_7: 'flame',
-  streak_30: 'bonfire',
+  streak_30: 'cafe',
   perfect_week: 'ribbon',
 }
 

@@ -14,7 +14,7 @@ import { spacing } from '@/theme'
 
 import { BadgeTile } from './BadgeTile'
 
-export function BadgeGrid({ profile }: { profile: Profile | undefined }): ReactElement {
+export function BadgeGrid({ profile }: { profile: Profile }): ReactElement {
   const today = useToday()
   const badges = listBadges(profile)
   const labels = strings.profile.badges
@@ -22,10 +22,10 @@ export function BadgeGrid({ profile }: { profile: Profile | undefined }): ReactE
     <>
       <SectionHeading
         title={labels.title}
-        detail={profile && labels.progress(profile.badges.length, badges.length)}
+        detail={labels.progress(profile.badges.length, badges.length)}
       />
       <Card style={styles.card}>
-        {profile?.badges.length === 0 && (
+        {profile.badges.length === 0 && (
           <View style={styles.prompt}>
             <Text color="textSecondary" isCentered>
               {labels.empty}

@@ -17,7 +17,7 @@ export function NextBadgeCard(): ReactElement | null {
       artwork={
         <BadgeArtwork type={badge.type} size={56} lockedFraction={getCompletedFraction(badge)} />
       }
-      overline={labels.next}
+      overline={`${labels.next} · ${labels.progress(badge.progress, badge.target)}`}
       title={labels.types[badge.type].name}
       detail={labels.types[badge.type].requirement}
     />

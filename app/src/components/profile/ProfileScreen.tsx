@@ -41,7 +41,7 @@ export function ProfileScreen(): ReactElement {
         {profile || isUnavailable ? (
           <>
             <StatsCard profile={profile} />
-            <BadgeGrid profile={profile} />
+            {profile && <BadgeGrid profile={profile} />}
           </>
         ) : (
           <ProfileSkeleton />

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     height: MARKER_SIZE,
     borderRadius: radii.pill,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   note: {
     position: 'absolute',
     top: -10,

@@ -15,13 +15,22 @@ import type { Attempt, Question, Quiz } from '@/lib/quiz/types'
 import { useAnswerHandler } from '@/lib/quiz/useAnswerHandler'
 import { useIsQuizOpen } from '@/lib/quiz/useIsQuizOpen'
 import { useServices } from '@/lib/runtime/useRuntime'
-import { durationsMs, spacing } from '@/theme'
+import { durationsMs, spacing, type TextVariant } from '@/theme'
 
 import { AnswerOption, getOptionLabel } from './AnswerOption'
 import { PracticeTag } from './PracticeTag'
 
 const REVEAL_DURATIONS_MS: Record<Outcome, number> = { correct: 1_200, void: 1_200, wrong: 2_400 }
 const MAX_LENGTH_AT_HEADLINE_SIZE = 70
+const MIN_WIDTH_AT_TITLE_SIZE = 260
+
+/** Reduces the question's size, so that its options stay on the screen where they can. */
+function useQuestionVariant({ text }: Question): TextVariant {
+  const isNarrow = useIsNarrow()
+  const isTextEnlarged = useIsNarrow(MIN_WIDTH_AT_TITLE_SIZE)
+  if (isTextEnlarged) return 'tileTitle'
+  return isNarrow || text.length > MAX_LENGTH_AT_HEADLINE_SIZE ? 'sectionTitle' : 'headline'
+}
 
 type Props = { quiz: Quiz; attempt: Attempt; question: Question; onNext: () => void }
 
@@ -29,7 +38,7 @@ export function QuestionView({ quiz, attempt, question, onNext }: Props): ReactE
   const { accessibility } = useServices()
   const isScreenReaderEnabled = useIsScreenReaderEnabled()
   const isOpen = useIsQuizOpen(attempt.date)
-  const isTextSmall = useIsNarrow() || question.text.length > MAX_LENGTH_AT_HEADLINE_SIZE
+  const questionVariant = useQuestionVariant(question)
   const chooseOption = useAnswerHandler(quiz, attempt, question)
   const answer = attempt.answers[quiz.questions.indexOf(question)]
   const outcome = answer === undefined ? null : getOutcome(question, answer)
@@ -52,11 +61,7 @@ export function QuestionView({ quiz, attempt, question, onNext }: Props): ReactE
           </Text>
           {(attempt.isPractice || !isOpen) && <PracticeTag />}
         </View>
-        <Text
-          role="heading"
-          variant={isTextSmall ? 'sectionTitle' : 'headline'}
-          style={styles.question}
-        >
+        <Text role="heading" variant={questionVariant} style={styles.question}>
           {question.text}
         </Text>
         {question.isVoid && <Banner icon="gift-outline" message={labels.voidNote} />}

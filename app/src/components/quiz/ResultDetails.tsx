@@ -25,7 +25,7 @@ export function ResultDetails({ attempt, onPlayAgain }: Props): ReactElement {
       )}
       <StreakCard isSending={!isPractice && status === 'queued' && !failure} />
       <NewBadges attempt={attempt} />
-      {!isPractice && <LeagueStandings />}
+      {!isPractice && !failure && <LeagueStandings />}
       <Button
         variant="text"
         icon="refresh"

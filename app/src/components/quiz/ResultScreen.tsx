@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useBottomInset } from '@/components/ui/contentInsets'
+import { EdgeFade } from '@/components/ui/EdgeFade'
 import { NavigationHeader } from '@/components/ui/NavigationHeader'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
@@ -38,16 +39,20 @@ export function ResultScreen({ attempt, scorecard, onPlayAgain }: Props): ReactE
       >
         <ShareImageButton scorecard={scorecard} />
       </NavigationHeader>
-      <ScreenScrollView>
-        <ScoreSummary scorecard={scorecard} isAnimated />
-        {!hasFooter && actions}
-        <ResultDetails attempt={attempt} onPlayAgain={onPlayAgain} />
-      </ScreenScrollView>
+      <View style={styles.content}>
+        <ScreenScrollView>
+          <ScoreSummary scorecard={scorecard} isAnimated />
+          {!hasFooter && actions}
+          <ResultDetails attempt={attempt} onPlayAgain={onPlayAgain} />
+        </ScreenScrollView>
+        {hasFooter && <EdgeFade edge="bottom" color="background" />}
+      </View>
       {hasFooter && <View style={[styles.footer, { marginBottom: bottomInset }]}>{actions}</View>}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  content: { flex: 1 },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.md },
 })

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppLogo } from '@/components/ui/AppLogo'
 import { Card } from '@/components/ui/Card'
 import { HeaderGlow } from '@/components/ui/HeaderGlow'
-import { Tag } from '@/components/ui/Tag'
+import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
 import { formatDateWithYear } from '@/lib/quiz/format'
@@ -15,7 +15,7 @@ import { ScoreSummary } from './ScoreSummary'
 
 type Props = { scorecard: Scorecard; ref: Ref<View> }
 
-/** The view that is shared as an image. It is opaque, because chat apps discard transparency. */
+/** The view that is shared as an image. It is opaque and square-cornered, so it needs no alpha. */
 export function ScoreImage({ scorecard, ref }: Props): ReactElement {
   const colors = useColors()
   return (
@@ -39,7 +39,12 @@ export function ScoreImage({ scorecard, ref }: Props): ReactElement {
       <Card style={styles.card}>
         <ScoreSummary scorecard={scorecard} />
         {scorecard.streak > 0 && (
-          <Tag icon="flame" label={strings.quiz.streak.length(scorecard.streak)} />
+          <View style={styles.streak}>
+            <Icon name="flame" size={18} color="brand" />
+            <Text variant="control" color="brand" isScaleCapped>
+              {strings.quiz.streak.length(scorecard.streak)}
+            </Text>
+          </View>
         )}
       </Card>
       <Text variant="captionStrong" color="brand" isCentered isScaleCapped>
@@ -53,5 +58,6 @@ const styles = StyleSheet.create({
   image: { gap: spacing.lg, padding: 20, overflow: 'hidden' },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   card: { alignItems: 'center', borderRadius: radii.floating },
 })

@@ -5,14 +5,11 @@ import type { Edition } from '@/api/types'
 import { NextBadgeCard } from '@/components/badges/NextBadgeCard'
 import { Button } from '@/components/ui/Button'
 import { strings } from '@/i18n'
-import { isEditionNotFoundError } from '@/lib/editions/queries'
 import { openQuiz } from '@/lib/navigation/navigate'
-import { useIsOnline } from '@/lib/network/connectivity'
 import { formatWeekday } from '@/lib/quiz/format'
 import { ATTEMPT_DEADLINE } from '@/lib/quiz/rules'
+import { type MissingQuizReason, useMissingQuizReason } from '@/lib/quiz/useMissingQuizReason'
 import { PUBLICATION_DEADLINE } from '@/lib/reading/arrival'
-import { getIstDate, getIstTimestamp } from '@/lib/time/ist'
-import { useClock } from '@/lib/time/useClock'
 
 import { QuizCard } from './QuizCard'
 import { QuizTabLayout } from './QuizTabLayout'
@@ -20,21 +17,17 @@ import { StreakCard } from './StreakCard'
 
 const { upcoming, unreachable } = strings.quiz
 
-function useUpcomingText({ error }: UseQueryResult): { title: string; message: string } {
-  const isOnline = useIsOnline()
-  const isEarly = useClock((now) => now < getIstTimestamp(getIstDate(now), PUBLICATION_DEADLINE))
-  if (isEarly) return { title: upcoming.title, message: upcoming.due(PUBLICATION_DEADLINE) }
-  // Only the server can confirm that there is no quiz, and so that the streak is safe.
-  const isConfirmed = isOnline && (!error || isEditionNotFoundError(error))
-  if (isConfirmed) return { title: upcoming.title, message: upcoming.late }
-  return { title: unreachable.title, message: unreachable.message(ATTEMPT_DEADLINE) }
+const TEXTS: Record<MissingQuizReason, { title: string; message: string }> = {
+  due: { title: upcoming.title, message: upcoming.due(PUBLICATION_DEADLINE) },
+  late: { title: upcoming.title, message: upcoming.late },
+  unreachable: { title: unreachable.title, message: unreachable.message(ATTEMPT_DEADLINE) },
 }
 
 type Props = { latestEdition: Edition | undefined; latestIdQuery: UseQueryResult }
 
 /** The Quiz tab while the phone has no quiz for today. It offers the latest one as practice. */
 export function UpcomingQuiz({ latestEdition, latestIdQuery }: Props): ReactElement {
-  const { title, message } = useUpcomingText(latestIdQuery)
+  const { title, message } = TEXTS[useMissingQuizReason(latestIdQuery.error)]
   const quizId = latestEdition?.quizId
   return (
     <QuizTabLayout>

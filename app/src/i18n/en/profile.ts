@@ -17,7 +17,7 @@ export const profile = {
   badges: {
     title: 'Badges',
     progress: (count: number, total: number): string => `${count} of ${total}`,
-    empty: 'No badges yet. One quiz earns your first.',
+    empty: 'No badges yet. One quiz earns\u00a0your\u00a0first.',
     emptyAction: 'Go to the quiz',
     new: 'New badge',
     next: 'Next badge',

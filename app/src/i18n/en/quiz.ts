@@ -18,12 +18,13 @@ export const quiz = {
     action: 'Resume the quiz',
   },
   closed: {
-    title: 'Today’s quiz has closed',
-    message: (time: string): string => `The next one arrives with the brief, by ${time}\u00a0IST.`,
+    title: 'Today’s quiz has\u00a0closed',
+    message: (time: string): string =>
+      `The next one arrives with the brief, by\u00a0${time}\u00a0IST.`,
   },
   upcoming: {
     title: 'Today’s quiz is on\u00a0its\u00a0way',
-    due: (time: string): string => `It arrives with the brief, by ${time}\u00a0IST.`,
+    due: (time: string): string => `It arrives with the brief, by\u00a0${time}\u00a0IST.`,
     late: 'It isn’t ready yet. A day without a quiz never breaks your streak.',
     checkAgain: 'Check again',
     practise: (weekday: string): string => `Practise ${weekday}’s quiz`,
@@ -109,7 +110,7 @@ export const quiz = {
     image: 'Share as an image',
     sendImage: 'Share image',
     failed: 'That couldn’t be shared',
-    tagline: 'Five questions on the day’s news. Your turn.',
+    tagline: 'Five questions on the day’s news. Your\u00a0turn.',
     heading: (date: string): string => `First Chai quiz, ${date}`,
     score: (score: number, count: number, duration: string): string =>
       `${score}/${count} in ${duration}`,

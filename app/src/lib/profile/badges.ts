@@ -7,19 +7,19 @@ type BadgeProgress = { type: BadgeType; progress: number; target: number }
 
 export type Badge = BadgeProgress & { earnedDate: IsoDate | null }
 
-/** Returns every badge, in display order. Without a profile they are all locked. */
-export function listBadges(profile: Profile | undefined): Badge[] {
-  const streak = profile?.streak.current ?? 0
-  const scores = profile?.recentAttempts.map(({ score }) => score) ?? []
+/** Returns every badge, in display order. */
+export function listBadges(profile: Profile): Badge[] {
+  const streak = profile.streak.current
+  const scores = profile.recentAttempts.map(({ score }) => score)
   const badges: BadgeProgress[] = [
-    { type: 'first_quiz', progress: profile?.quizzesPlayed ?? 0, target: 1 },
+    { type: 'first_quiz', progress: profile.quizzesPlayed, target: 1 },
     { type: 'perfect_5', progress: Math.max(0, ...scores), target: QUESTION_COUNT },
     { type: 'streak_7', progress: streak, target: 7 },
     { type: 'streak_30', progress: streak, target: 30 },
-    { type: 'perfect_week', progress: profile?.perfectRun ?? 0, target: 7 },
+    { type: 'perfect_week', progress: profile.perfectRun, target: 7 },
   ]
   return badges.map((badge) => {
-    const earnedAt = profile?.badges.find(({ type }) => type === badge.type)?.earnedAt
+    const earnedAt = profile.badges.find(({ type }) => type === badge.type)?.earnedAt
     return { ...badge, earnedDate: earnedAt ? getIstDate(earnedAt) : null }
   })
 }

@@ -14,6 +14,7 @@ let runtime
 async function receiveResult(attempt, overrides = {}) {
   addAttempt(attempt)
   await storeResult(runtime, attempt, { id: attempt.id, ...RESULT, ...overrides })
+  await jest.advanceTimersByTimeAsync(0)
 }
 
 beforeEach(() => {

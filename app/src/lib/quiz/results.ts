@@ -1,4 +1,5 @@
 import { type Profile, PROFILE_KEY } from '@/lib/account/queries'
+import { refreshLeagues } from '@/lib/leagues/cache'
 import type { Runtime } from '@/lib/runtime/types'
 
 import { updateAttempt } from './attemptsStore'
@@ -54,7 +55,7 @@ export async function storeResult(
       PROFILE_KEY,
       (profile) => profile && addCountedAttempt(profile, attempt, result, now),
     )
-    void queryClient.invalidateQueries({ queryKey: ['leagues'] })
+    refreshLeagues(queryClient)
   }
   void queryClient.invalidateQueries({ queryKey: PROFILE_KEY })
   // The scores differ when a question was voided after the quiz was stored.
