@@ -15,6 +15,7 @@ from firstchai.pipeline.validation.directions import check_directions
         ("The regulator rejected the merger.", "The regulator approved the merger."),
         ("Orders were above forecasts.", "Orders missed forecasts."),
         ("The shares soared.", "The stock plunged."),
+        ("Shops had 30% fewer visitors.", "Footfall rose 30%."),
     ],
 )
 def test_opposite_direction_is_rejected(text, source_text):
@@ -25,6 +26,9 @@ def test_opposite_direction_is_rejected(text, source_text):
     ("text", "source_text"),
     [
         ("Kovai slid 3.1% and Zentara gained 2%.", "Kovai fell 3.1% while Zentara rose 2%."),
+        ("Its fuel bill swelled.", "A weaker yen affected fuel payments."),
+        ("Dearer loans changed the margin by 20 bps.", "The margin narrowed 20 bps."),
+        ("Copper orders dried up.", "Copper orders plunged."),
         ("Bonds fell.", "Bond yields rose."),
         ("Fuel could fall.", "Fuel rose."),
         ("Fares did not rise.", "Fares fell."),
@@ -46,3 +50,15 @@ def test_message_quotes_the_text_and_the_source():
         '"rose" in "Kovai rose 4% today" contradicts the source, '
         'which says "Kovai fell 4% on Monday".'
     )
+
+
+def test_long_form_claims_are_not_linked_by_subject():
+    text, source_text = "Output falls in old mines.", "Output rose in the boom."
+
+    assert list(check_directions(text, source_text, is_long_form=True)) == []
+
+
+def test_long_form_claims_are_linked_by_figure():
+    [violation] = check_directions("Output fell 8%.", "Output rose 8%.", is_long_form=True)
+
+    assert violation.kind == "direction"

@@ -15,6 +15,7 @@ def list_kinds(text, source_text):
         ("five per cent", "5%"),
         ("0.5 percentage points", "50 bps"),
         ("24 months", "two years"),
+        ("a third less", "down by a third"),
         ("a fourth straight day", "four consecutive sessions"),
         ("from eight minutes to three", "to three minutes from eight"),
         ("Q3 FY28", "the third quarter of 2027-28"),
@@ -110,3 +111,15 @@ def test_unit_message_quotes_both_figures():
         'The figure "$72 million" differs in unit, scale or currency '
         'from "Rs 72 crore" in the source.'
     )
+
+
+@pytest.mark.parametrize("text", ["It has four steps.", "The second problem is cash."])
+def test_long_form_text_may_count_its_own_points(text):
+    assert list(check_figures(text, "She ran nine plants.", is_long_form=True)) == []
+
+
+@pytest.mark.parametrize("text", ["four plants", "four years", "4 steps", "twelve steps"])
+def test_long_form_text_may_not_add_other_figures(text):
+    [violation] = check_figures(text, "She ran nine plants.", is_long_form=True)
+
+    assert violation.kind == "number"

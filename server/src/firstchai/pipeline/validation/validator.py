@@ -18,17 +18,22 @@ __all__ = ["Violation", "ViolationKind", "validate_story", "validate_text"]
 _INVISIBLE_CHARACTERS = str.maketrans("", "", "\u00ad\u200b\u200c\u200d\u2060\ufeff")
 
 
-def validate_text(text: str, *, source_text: str, source_name: str) -> list[Violation]:
-    """Return the distinct violations in text, which is plain or Markdown."""
+def validate_text(
+    text: str, *, source_text: str, source_name: str, is_long_form: bool = False
+) -> list[Violation]:
+    """Return the distinct violations in text, which is plain or Markdown.
+
+    is_long_form relaxes the figure and direction rules, which otherwise assume a single event.
+    """
     if size_violations := list(check_input_sizes(text, source_text)):
         return size_violations
     plain_text = strip_markdown(text.translate(_INVISIBLE_CHARACTERS))
     source = f"{source_text}\n{source_name}".translate(_INVISIBLE_CHARACTERS)
     violations = [
-        *check_figures(plain_text, source),
+        *check_figures(plain_text, source, is_long_form=is_long_form),
         *check_names(plain_text, source),
         *check_quotations(plain_text, source),
-        *check_directions(plain_text, source),
+        *check_directions(plain_text, source, is_long_form=is_long_form),
         *check_advice(plain_text),
         *check_commentary(plain_text),
         *check_copying(plain_text, source),

@@ -82,7 +82,7 @@ def _create_claim(term: Term, words: list[Word], clause: str, *, is_hypothetical
     ]
     next_starts = [other.start_index for other in find_terms(after) if other.direction.axis == axis]
     before = before[max(previous_ends, default=0) :]
-    after = after[: min(next_starts, default=len(after))]
+    after = _truncate_at_verb(after[: min(next_starts, default=len(after))])
     object_lemmas = _find_object(after)
     nearest_first = [*sorted(object_lemmas), *map(_get_concept, reversed(before))]
     return Claim(
@@ -96,6 +96,14 @@ def _create_claim(term: Term, words: list[Word], clause: str, *, is_hypothetical
         measure=next((lemma for lemma in nearest_first if lemma in _MEASURES), None),
         is_hypothetical=is_hypothetical,
     )
+
+
+def _truncate_at_verb(words_after: list[Word]) -> list[Word]:
+    """In "a weaker rupee inflated costs by 5%", the term describes the rupee and nothing later."""
+    for index, word in enumerate(takewhile(_is_content_word, words_after)):
+        if index > 0 and word.key.endswith("ed") and get_lemma(word.key) != word.key:
+            return words_after[:index]
+    return words_after
 
 
 def _get_text(clause: str, words: Sequence[Word]) -> str:

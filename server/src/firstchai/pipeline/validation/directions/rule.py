@@ -41,7 +41,9 @@ class _Evidence:
         self.contexts.add_claim(claim, claim.context)
 
 
-def check_directions(text: str, source_text: str) -> Iterator[Violation]:
+def check_directions(
+    text: str, source_text: str, *, is_long_form: bool = False
+) -> Iterator[Violation]:
     evidence: defaultdict[Direction, _Evidence] = defaultdict(_Evidence)
     for claim in extract_claims(source_text):
         evidence[claim.direction].add_claim(claim)
@@ -50,6 +52,7 @@ def check_directions(text: str, source_text: str) -> Iterator[Violation]:
             claim,
             supporting=evidence[claim.direction],
             opposing=evidence[claim.direction.get_opposite()],
+            is_long_form=is_long_form,
         )
         if contradiction:
             yield Violation(
@@ -60,7 +63,7 @@ def check_directions(text: str, source_text: str) -> Iterator[Violation]:
 
 
 def _find_contradiction(
-    claim: Claim, *, supporting: _Evidence, opposing: _Evidence
+    claim: Claim, *, supporting: _Evidence, opposing: _Evidence, is_long_form: bool
 ) -> Claim | None:
     """Decide by the strongest link that exists: a figure, then the subject, then nearby words."""
     if any(figure in supporting.claims_by_figure for figure in claim.figures):
@@ -68,6 +71,9 @@ def _find_contradiction(
     for figure in sorted(claim.figures):
         if figure in opposing.claims_by_figure:
             return opposing.claims_by_figure[figure]
+    # A long text has one subject rise in one passage and fall in another.
+    if is_long_form:
+        return None
 
     is_context_supported = bool(claim.context & supporting.contexts.words)
     # "Shares" identifies what moved only when nothing more specific does.

@@ -14,10 +14,12 @@ from firstchai.pipeline.validation.vocabulary import (
 
 _DENOMINATORS = {"third": 3, "quarter": 4, "fourth": 4, "fifth": 5, "sixth": 6, "tenth": 10}
 _DENOMINATOR = build_alternation(_DENOMINATORS)
-# "A third of sales" is a fraction; "a third plant" and "₹5 crore a quarter" are not.
+_COMPARATIVE = r"(?:more|less|fewer|higher|lower|cheaper)\b"
+# "A third of" and "a third less" are fractions; "a third plant" and "₹5 crore a quarter" are not.
 _FRACTION_PATTERN = re.compile(
-    rf"\b(?P<numerator>a(?= {_DENOMINATOR} of (?!a ))|(?<=by )a|(?:one|two|three|four|nine)"
-    rf"(?! quarters?\b(?! of)))[ -](?P<denominator>{_DENOMINATOR})s?\b(?![ -]p(?:oint|ercent|art))",
+    rf"\b(?P<numerator>a(?= {_DENOMINATOR} (?:of (?!a )|{_COMPARATIVE}))|(?<=by )a"
+    r"|(?:one|two|three|four|nine)(?! quarters?\b(?! of)))"
+    rf"[ -](?P<denominator>{_DENOMINATOR})s?\b(?![ -]p(?:oint|ercent|art))",
     re.IGNORECASE | re.ASCII,
 )
 _MULTIPLES = load_term_table("figures", "multiples")

@@ -9,14 +9,29 @@ from firstchai.pipeline.validation.violation import Violation, ViolationKind
 
 _PROPORTION_TOLERANCE = Decimal("0.12")
 _LOWER_BOUND_TOLERANCE = Decimal("0.5")
+_MAX_ENUMERATED_COUNT = 6
 
 
-def check_figures(text: str, source_text: str) -> Iterator[Violation]:
+def check_figures(
+    text: str, source_text: str, *, is_long_form: bool = False
+) -> Iterator[Violation]:
     source = SourceIndex(source_text)
     for figure in extract_figures(text):
         figure_text = text[figure.start : figure.end]
+        if is_long_form and _is_enumeration(figure, figure_text, source):
+            continue
         if not _is_stated(figure, source) and not _is_inferred(figure, figure_text, source):
             yield _describe_mismatch(figure, figure_text, source)
+
+
+def _is_enumeration(figure: Figure, figure_text: str, source: SourceIndex) -> bool:
+    """A long text counts its own points: "three reasons", "the second problem"."""
+    return (
+        figure.unit in (NO_UNIT, "ordinal")
+        and figure_text.isalpha()
+        and figure.value <= _MAX_ENUMERATED_COUNT
+        and figure.noun not in source.counted_nouns
+    )
 
 
 def _is_stated(figure: Figure, source: SourceIndex) -> bool:
