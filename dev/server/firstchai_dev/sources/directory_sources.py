@@ -11,6 +11,7 @@ from firstchai.pipeline.feeds.catalogue import (
 )
 from firstchai.pipeline.feeds.document import FeedFormatError
 from firstchai.pipeline.feeds.parser import parse_feed
+from firstchai.voices.enums import VoicesCategory
 from firstchai_dev.stand_ins.exchange_loaders import DirectoryFiles
 
 VOICES_PREFIX = "voices_"
@@ -57,7 +58,7 @@ class DirectorySources:
         for feed in self._real_catalogue.voices:
             if _get_host(feed.url) == host or feed.name == name:
                 return feed.model_copy(update={"url": url})
-        return VoicesFeed(name=name, url=url, category="business")
+        return VoicesFeed(name=name, url=url, category=VoicesCategory.BUSINESS)
 
 
 def _find_linked_host(path: Path) -> str | None:

@@ -56,7 +56,8 @@ def download_url(
                 if len(content) > max_bytes:
                     raise DownloadError(f"response exceeds max_bytes={max_bytes}")
                 _check_deadline(deadline)
-    except (httpx2.HTTPError, httpx2.InvalidURL, UnicodeError) as error:
+    # httpx2 accepts any port number, and the socket module raises OverflowError for a huge one.
+    except (httpx2.HTTPError, httpx2.InvalidURL, UnicodeError, OverflowError) as error:
         raise DownloadError(f"{type(error).__name__}: {error}") from error
     return Download(str(response.url), response.status_code, response.headers, bytes(content))
 

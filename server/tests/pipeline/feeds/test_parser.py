@@ -2,6 +2,7 @@ import codecs
 
 import pytest
 
+from firstchai.pipeline.feeds.document import FeedFormatError
 from firstchai.pipeline.feeds.parser import FeedItem, TranscriptLink, parse_feed
 from tests.factories.feeds import ARTICLE_URL, EXCERPT, PUBLISHED_AT, TITLE, build_item, build_rss
 
@@ -115,7 +116,37 @@ def test_item_without_a_usable_link_is_skipped(link):
 
 
 def test_item_without_a_title_is_skipped():
-    assert parse_feed(build_rss(build_item(title=" "))) == []
+    content = build_rss(build_item(title=" "), build_item())
+
+    assert [item.title for item in parse_feed(content)] == [TITLE]
+
+
+def test_feed_whose_items_are_all_unusable_is_an_error():
+    with pytest.raises(FeedFormatError, match="no item has both a title and a link"):
+        parse_feed(build_rss(build_item(link="/news/battery-plant")))
+
+
+def test_relative_link_is_resolved_against_the_atom_self_link():
+    content = f"""<feed xmlns="http://www.w3.org/2005/Atom">
+        <link rel="self" href="https://example.com/feed.xml"/>
+        <entry><title>{TITLE}</title><link href="/news/battery-plant"/></entry></feed>"""
+
+    assert parse_feed(content.encode())[0].url == ARTICLE_URL
+
+
+def test_atom_plain_text_keeps_angle_brackets():
+    content = f"""<feed xmlns="http://www.w3.org/2005/Atom"><entry>
+        <title>{TITLE}</title><link href="{ARTICLE_URL}"/>
+        <summary type="text">It prints a &lt;plan&gt; tag.</summary></entry></feed>"""
+
+    assert parse_feed(content.encode())[0].text == "It prints a <plan> tag."
+
+
+@pytest.mark.parametrize("doctype", ["", '<!DOCTYPE rss SYSTEM "rss-0.91.dtd">'])
+def test_html_entity_is_decoded(doctype):
+    content = build_rss(build_item(title="Caf&eacute;&nbsp;chain"), doctype=doctype)
+
+    assert parse_feed(content)[0].title == "Café chain"
 
 
 def test_author_defaults_to_that_of_the_feed():
@@ -138,3 +169,11 @@ def test_every_transcript_link_is_listed():
         TranscriptLink("https://example.com/1.vtt", "text/vtt"),
         TranscriptLink("https://example.com/1?a=1&b=2", "text/plain"),
     )
+
+
+def test_html_in_an_atom_summary_without_a_type_becomes_plain_text():
+    content = f"""<feed xmlns="http://www.w3.org/2005/Atom"><entry>
+        <title>{TITLE}</title><link href="{ARTICLE_URL}"/>
+        <summary><![CDATA[<p>{EXCERPT}</p>]]></summary></entry></feed>"""
+
+    assert parse_feed(content.encode())[0].text == EXCERPT

@@ -94,3 +94,9 @@ def test_unrelated_page_gives_the_excerpt(runtime, responses):
     responses[ARTICLE_URL] = Response(200, html=build_page(paragraphs=notices))
 
     assert load_source_text(runtime, ARTICLE) == EXCERPT_TEXT
+
+
+def test_unexpected_error_on_a_page_leaves_the_excerpt(runtime, responses):
+    responses[ARTICLE_URL] = RecursionError()
+
+    assert load_source_text(runtime, ARTICLE) == EXCERPT_TEXT

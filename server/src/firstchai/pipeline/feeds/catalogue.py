@@ -3,7 +3,7 @@
 import tomllib
 from collections import Counter
 from pathlib import Path
-from typing import Annotated, Literal, Self
+from typing import Annotated, Self
 from zoneinfo import ZoneInfo
 
 from pydantic import (
@@ -18,6 +18,7 @@ from pydantic import (
 from firstchai.editions.enums import SectionId
 from firstchai.pipeline.article import Region
 from firstchai.settings import Settings
+from firstchai.voices.enums import VoicesCategory
 
 DEFAULT_CATALOGUE_PATH = Path(__file__).with_name("catalogue.toml")
 
@@ -43,7 +44,7 @@ class NewsFeed(Feed):
 
 
 class VoicesFeed(Feed):
-    category: Literal["tech_ai", "business", "product", "finance", "weekend_essay"]
+    category: VoicesCategory
 
 
 class Catalogue(BaseModel):

@@ -11,13 +11,21 @@ MIN_YEAR = 1990
 UTC_OFFSET_HOURS = {
     "UTC": 0, "UT": 0, "GMT": 0, "IST": 5.5, "BST": 1, "CET": 1, "CEST": 2, "SGT": 8, "JST": 9,
     "EST": -5, "EDT": -4, "CST": -6, "CDT": -5, "MST": -7, "MDT": -6, "PST": -8, "PDT": -7,
+    "HKT": 8, "KST": 9, "AEST": 10, "AEDT": 11,
 }  # fmt: skip
 
-# dateutil reads "GMT+0530" the POSIX way, as five and a half hours behind UTC.
-OFFSET_PREFIX_PATTERN = re.compile(r"\b(?:GMT|UTC|IST) ?(?=[+-]\d)", re.IGNORECASE)
-# dateutil reads a zone only after a time, so "14 Sep, 2026 +0530" needs one inserted.
-DATE_BEFORE_ZONE_PATTERN = re.compile(r"^[^:]*\d{4}(?:-\d\d-\d\d)? (?=[+-][\d:]+$|[A-Z]+$)")
-ZONE_NAME_PATTERN = re.compile(r"\([A-Za-z]+ [A-Za-z ]+\)$")
+# Spellings that dateutil refuses or misreads, replaced in order in upper-case text.
+SPELLING_REPLACEMENTS = {
+    r"^(?:TUES|THURS?)\b|\|": "",
+    # It reads "GMT+0530" the POSIX way, as five and a half hours behind UTC.
+    r"\b(?:GMT|UTC|IST) ?(?=[+-]\d)": "",
+    r"([+-]\d\d:?\d\d) \(?[A-Z ]{3,}\)?$": r"\1",
+    r"\([A-Z]+ [A-Z ]+\)$|[()]": "",
+    # It drops the minutes of "09.15 AM".
+    r"(?<= )(\d\d?)\.(\d\d)(?= ?[A-Z+-]|$)": r"\1:\2",
+    # It reads a zone only after a time, so "14 Sep, 2026 +0530" needs one inserted.
+    r"^[^:]*\d{4}(?:-\d\d-\d\d)? (?=[+-][\d:]+$|[A-Z]+$)": r"\g<0>00:00 ",
+}
 
 
 def parse_timezone(name: str) -> tzinfo:
@@ -44,8 +52,9 @@ def parse_item_date(text: str, default_timezone: tzinfo) -> datetime | None:
 
     if len(text) > MAX_DATE_LENGTH:
         return None
-    text = OFFSET_PREFIX_PATTERN.sub("", ZONE_NAME_PATTERN.sub("", text.strip())).upper()
-    text = DATE_BEFORE_ZONE_PATTERN.sub(r"\g<0>00:00 ", text)
+    text = text.strip().upper()
+    for pattern, replacement in SPELLING_REPLACEMENTS.items():
+        text = re.sub(pattern, replacement, text)
     # dateutil guesses the order of day and month, and fills missing fields from a default.
     # Two readings with different settings agree only when it had nothing to guess.
     readings = [(datetime(2000, 1, 1), False), (datetime(2004, 3, 3), not text[:4].isdigit())]  # noqa: DTZ001

@@ -12,7 +12,9 @@ MAX_PROLOG_BYTES = 4096
 ROOT_NAMES = ("rss", "feed", "rdf")
 HTML_START_PATTERN = re.compile(rb"(<\?xml[^>]*>)?\s*<(!doctype\s+)?html", re.IGNORECASE)
 CDATA_PATTERN = re.compile(rb"(<!\[CDATA\[.*?(?:\]\]>|\Z))", re.DOTALL)
-CDATA_OR_BARE_AMPERSAND_PATTERN = re.compile(CDATA_PATTERN.pattern + rb"|&(?!#?\w+;)", re.DOTALL)
+CDATA_OR_BARE_AMPERSAND_PATTERN = re.compile(
+    CDATA_PATTERN.pattern + rb"|&(?!(?:amp|lt|gt|quot|apos|#\w+);)", re.DOTALL
+)
 
 
 class FeedFormatError(Exception):
@@ -22,7 +24,7 @@ class FeedFormatError(Exception):
 def repair_document(content: bytes) -> bytes:
     # feedparser would take this element, an image caption, for the item's text.
     content = content.replace(b"media:description", b"media:caption")
-    # It would read an unescaped "R&D" as "R&D;".
+    # It would read an unescaped "R&D" as "R&D;", and drop "&eacute;" if there is a DOCTYPE.
     return CDATA_OR_BARE_AMPERSAND_PATTERN.sub(lambda match: match[1] or b"&amp;", content)
 
 

@@ -22,6 +22,7 @@ from firstchai.pipeline.feeds.plain_text import (
 from firstchai.pipeline.feeds.urls import resolve_http_url
 
 WORDPRESS_FOOTER_PATTERN = re.compile(r"(^|\n)The post .{1,300} appeared first on .*$")
+HTML_TAG_PATTERN = re.compile(r"</\w+>|<(?:p>|br\b|img )")
 
 
 @dataclass(frozen=True)
@@ -60,9 +61,9 @@ def parse_feed(content: bytes, *, timezone: tzinfo = IST, feed_url: str = "") ->
         # feedparser's lenient mode raises assorted built-in errors on malformed input.
         raise FeedFormatError(f"the feed is malformed: {error}") from error
 
-    base_url = feed_url or feed.feed.get("link", "")
+    base_url = feed_url or _read_feed_link(feed.feed)
     transcript_index = _index_transcript_links(root, base_url)
-    return [
+    items = [
         FeedItem(
             title=title,
             url=url,
@@ -75,23 +76,40 @@ def parse_feed(content: bytes, *, timezone: tzinfo = IST, feed_url: str = "") ->
         if (title := _read_title(entry))
         and (url := resolve_http_url(entry.get("link", ""), base_url))
     ]
+    if feed.entries and not items:
+        raise FeedFormatError("no item has both a title and a link that resolves to an http(s) URL")
+    return items
+
+
+def _read_feed_link(channel: feedparser.FeedParserDict) -> str:
+    """Return the site's address or, for an Atom feed without one, the feed's own."""
+    links = [
+        channel.get("link"),
+        *(link.get("href") for link in channel.get("links", []) if link.get("rel") == "self"),
+    ]
+    return next(filter(None, links), "")
 
 
 def _read_title(entry: feedparser.FeedParserDict) -> str:
-    title = entry.get("title", "")
-    if "html" in entry.get("title_detail", {}).get("type", ""):
-        title = convert_html_to_text(title)
-    return normalise_line(_unescape_again(title))
+    return normalise_line(_convert_to_text(entry.get("title_detail", {})))
 
 
 def _read_date(entry: feedparser.FeedParserDict) -> str:
-    return next((entry[key] for key in ("published", "updated") if key in entry), "")
+    dates = (entry[key] for key in ("published", "updated") if key in entry)
+    return next(filter(None, dates), "")
 
 
 def _read_text(entry: feedparser.FeedParserDict) -> str:
-    bodies = [entry.get("summary", ""), *(body["value"] for body in entry.get("content", []))]
-    texts = (WORDPRESS_FOOTER_PATTERN.sub("", convert_html_to_text(body)) for body in bodies)
-    return normalise_lines(_unescape_again(max(texts, key=len)))
+    bodies = [entry.get("summary_detail", {}), *entry.get("content", [])]
+    texts = (WORDPRESS_FOOTER_PATTERN.sub("", _convert_to_text(body)) for body in bodies)
+    return normalise_lines(max(texts, key=len))
+
+
+def _convert_to_text(element: feedparser.FeedParserDict) -> str:
+    """Plain text may contain "<". Some feeds also put HTML in an element of that type."""
+    value = element.get("value", "")
+    is_html = "html" in element.get("type", "") or HTML_TAG_PATTERN.search(value)
+    return _unescape_again(convert_html_to_text(value) if is_html else value)
 
 
 def _unescape_again(text: str) -> str:
@@ -100,7 +118,7 @@ def _unescape_again(text: str) -> str:
 
 
 def _read_author(element: feedparser.FeedParserDict) -> str | None:
-    return normalise_line(element.get("author_detail", {}).get("name", "")) or None
+    return normalise_line(_unescape_again(element.get("author_detail", {}).get("name", ""))) or None
 
 
 def _read_transcript_url(entry: feedparser.FeedParserDict) -> str | None:

@@ -28,6 +28,10 @@ def _load_body(runtime: Runtime, article: Article) -> str:
     except DownloadError as error:
         logger.info("article_page_skipped", url=article.url, reason=str(error))
         return article.text
+    except Exception:
+        # Every retry of a build selects the same article, so one page could block the edition.
+        logger.exception("article_page_failed", url=article.url)
+        return article.text
     is_fuller = len(page_text) > len(article.text) and _is_same_article(page_text, article)
     return page_text if is_fuller else article.text
 
