@@ -14,8 +14,8 @@ ERROR_PAGE = "<!DOCTYPE html><html><body><h1>This page is not available</h1></bo
 class ExchangeStandIn:
     """One base URL serves all four exchanges.
 
-    load_file receives the name of a dated file, "cboe_quote_<symbol>" or "nasdaq100", and returns
-    None when there is no such file. exchange_loaders.py has two implementations.
+    load_file receives the name of a dated file, "cboe_quote_<symbol>", "nasdaq_quote_<symbol>" or
+    "nasdaq100", and returns None when there is no such file. See exchange_loaders.py.
     """
 
     def __init__(self, load_file: Callable[[str], bytes | None]) -> None:
@@ -34,6 +34,7 @@ class ExchangeStandIn:
         )
         self._add_route("/api/global/delayed_quotes/quotes/_{symbol}.json", "cboe_quote_{symbol}")
         self._add_route("/api/quote/list-type/nasdaq100", "nasdaq100")
+        self._add_route("/api/quote/{symbol}/info", "nasdaq_quote_{symbol}")
 
     def _add_route(
         self, path: str, name_template: str, missing_status: HTTPStatus = HTTPStatus.NOT_FOUND

@@ -25,7 +25,7 @@ def print_exchange_file(
     except ExchangeFileError as error:
         exit_with_error(f"{file}: {error}")
     _print_warnings(exchange_file)
-    typer.echo(_serialize_exchange_file(exchange_file))
+    typer.echo(_serialise_exchange_file(exchange_file))
 
 
 def _print_warnings(exchange_file: ExchangeFile) -> None:
@@ -38,7 +38,7 @@ def _print_warnings(exchange_file: ExchangeFile) -> None:
             )
 
 
-def _serialize_exchange_file(exchange_file: ExchangeFile) -> str:
+def _serialise_exchange_file(exchange_file: ExchangeFile) -> str:
     as_of = exchange_file.as_of.isoformat() if exchange_file.as_of else None
     closes = [
         {"index": close.index, "close": close.close, "changePct": close.change_pct, "asOf": as_of}

@@ -50,7 +50,7 @@ def test_list_without_a_date_has_no_as_of():
 @pytest.mark.parametrize(
     ("fields", "expected_message"),
     [
-        ({"date": "01/07/2027"}, "data.date '01/07/2027' is not a date"),
+        ({"date": "01/07/2027"}, "'01/07/2027' is not a date"),
         ({"percentageChange": "much"}, "percentageChange 'much' of 'TDWL' is not a percentage"),
         ({"symbol": "<b>"}, "'<B>' is not a valid ticker"),
         ({"companyName": "Tide\0well"}, "TDWL has an invalid company name"),

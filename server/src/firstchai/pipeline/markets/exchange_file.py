@@ -42,6 +42,8 @@ class ExchangeFile:
     is_intraday: bool = False
     closes: list[IndexClose] = field(default_factory=list)
     movers: list[StockMove] = field(default_factory=list)
+    after_hours_moves: list[StockMove] = field(default_factory=list)
+    """Every constituent, when the prices are from trading after the close."""
 
 
 def compute_change_pct(*, name: str, close: Decimal, previous_close: Decimal) -> Decimal:

@@ -56,3 +56,15 @@ def _build_mover(move: StockMove, prices: ClosingPrices, edition_date: date) -> 
         is_withheld=move.is_withheld,
         reason=UNKNOWN_MOVER_REASON,
     )
+
+
+def is_same_move(first: Mover, second: Mover) -> bool:
+    """Return whether one reason explains both rows of a ticker: same day and same direction."""
+    return first.trading_date == second.trading_date and first.change_pct * second.change_pct > 0
+
+
+def copy_reason(source: Mover, target: Mover) -> None:
+    target.reason = source.reason
+    target.source_name = source.source_name
+    target.source_url = source.source_url
+    target.source_text = source.source_text

@@ -37,7 +37,7 @@ class Row:
         return self.cells[index].strip() if index < len(self.cells) else ""
 
     def has_value(self, column: str, expected: str) -> bool:
-        return _normalize_name(self.get_text(column)) == _normalize_name(expected)
+        return _normalise_name(self.get_text(column)) == _normalise_name(expected)
 
     def read_number(self, column: str) -> Decimal:
         self._validate_cell_count(column)
@@ -108,10 +108,10 @@ def _find_header(lines: Sequence[str], columns: Sequence[str]) -> Header:
 
 
 def _find_column_indexes(cells: Sequence[str], columns: Sequence[str]) -> dict[str, int]:
-    columns_by_name = {_normalize_name(column): column for column in columns}
+    columns_by_name = {_normalise_name(column): column for column in columns}
     column_indexes: dict[str, int] = {}
     for index, cell in enumerate(cells):
-        if column := columns_by_name.get(_normalize_name(cell)):
+        if column := columns_by_name.get(_normalise_name(cell)):
             if column in column_indexes:
                 raise ExchangeFileError(f"the file has more than one column named {column}")
             column_indexes[column] = index
@@ -123,5 +123,5 @@ def _split_line(line: str, delimiter: str) -> list[str]:
     return next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))
 
 
-def _normalize_name(text: str) -> str:
+def _normalise_name(text: str) -> str:
     return re.sub(r"[\s_]", "", text).casefold()
