@@ -12,6 +12,7 @@ from firstchai.console.forms.parsing import parse_day
 from firstchai.editions.models import Edition, MarketClose, Mover
 from firstchai.pipeline.markets.exchange_file import ExchangeFileError
 from firstchai.pipeline.markets.formats import FileFormat
+from firstchai.pipeline.markets.market_data import copy_reason, is_same_move
 from firstchai.pipeline.markets.parsers.content import MAX_FILE_BYTES
 from firstchai.pipeline.markets.uploads import convert_upload
 from firstchai.runtime import Runtime
@@ -95,14 +96,11 @@ def _replace_movers(edition: Edition, movers: list[Mover]) -> None:
 
 
 def _copy_editorial_values(saved: Mover, uploaded: Mover) -> None:
-    """A reason explains one day's move in one direction; a confirmation covers one figure."""
-    if saved.trading_date != uploaded.trading_date or saved.change_pct * uploaded.change_pct < 0:
+    if not is_same_move(saved, uploaded):
         # SQLAlchemy updates the saved row in place, and would keep any column left unset.
         uploaded.source_name = uploaded.source_url = uploaded.source_text = None
         return
-    uploaded.reason = saved.reason
-    uploaded.source_name = saved.source_name
-    uploaded.source_url = saved.source_url
-    uploaded.source_text = saved.source_text
+    copy_reason(saved, uploaded)
+    # An editor's confirmation covers one figure.
     if saved.change_pct == uploaded.change_pct:
         uploaded.is_withheld = saved.is_withheld

@@ -1,8 +1,7 @@
-"""The changes of an edition's state: saving a draft, publishing it and attaching its quiz."""
+"""Publishes a draft and attaches its quiz."""
 
 from datetime import date, datetime
 
-from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from firstchai.database.changes import Topic, notify_change
@@ -14,16 +13,6 @@ from firstchai.quizzes.models import Quiz
 
 NEWS_SECTION_IDS = (SectionId.AI_TECH, SectionId.PRODUCT_BUSINESS)
 MIN_NEWS_STORY_COUNT = 2
-
-
-def save_draft(session: Session, *, edition: Edition) -> None:
-    """Replace any earlier draft for the same date."""
-    session.execute(delete(Edition).filter_by(id=edition.id, status=EditionStatus.DRAFT))
-    if session.get(Edition, edition.id) is not None:
-        raise EditionBuildError(
-            f"edition {edition.id} was published during this build; the new draft was discarded"
-        )
-    session.add(edition)
 
 
 def describe_shortfall(edition: Edition) -> str | None:

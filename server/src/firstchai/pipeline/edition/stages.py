@@ -6,8 +6,9 @@ from datetime import date
 from firstchai.editions.enums import SECTION_TITLES, EditionStatus, SectionId
 from firstchai.editions.models import Edition
 from firstchai.pipeline.article import Candidate
+from firstchai.pipeline.edition.drafts import save_draft
 from firstchai.pipeline.edition.errors import EditionBuildError
-from firstchai.pipeline.edition.publication import describe_shortfall, save_draft
+from firstchai.pipeline.edition.publication import describe_shortfall
 from firstchai.pipeline.feeds.polling import FeedResult, poll_feeds
 from firstchai.pipeline.markets.collection import collect_market_data
 from firstchai.pipeline.model.client import ModelClient
@@ -52,15 +53,17 @@ def build_draft(
         if stories := edition.list_stories():
             edition.sharpest_story_id = choose_sharpest_story(writer, stories=stories).id
 
-    with run.record_stage("mover_reasons") as stage:
-        try:
-            write_mover_reasons(runtime, Writer(client, stage), movers=edition.movers)
-        except ModelError as error:
-            stage.record_failure(f"mover reasons are incomplete: {error}")
+    shortfall = describe_shortfall(edition)
+    if not shortfall:
+        with run.record_stage("mover_reasons") as stage:
+            try:
+                write_mover_reasons(runtime, Writer(client, stage), movers=edition.movers)
+            except ModelError as error:
+                stage.record_failure(f"mover reasons are incomplete: {error}")
 
     with runtime.begin_transaction() as session:
         save_draft(session, edition=edition)
-    if shortfall := describe_shortfall(edition):
+    if shortfall:
         raise EditionBuildError(
             f"{shortfall} ({_describe_inputs(candidates_by_section, failed_feeds)})"
         )

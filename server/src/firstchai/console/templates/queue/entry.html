@@ -42,7 +42,7 @@
   {% if not entry.shortfall %}
   {{ controls.render_confirmed_action("Publish", edition_path ~ "/publish", "Publish this brief?", "Readers get it at once. After that, every change needs a correction note.", class="button small") }}
   {% endif %}
-  {{ controls.render_confirmed_action("Rebuild", edition_path ~ "/build", "Rebuild this draft?", "The draft and your edits to it are replaced. The new one is published if it has enough stories.") }}
+  {{ controls.render_confirmed_action("Rebuild", edition_path ~ "/build", "Rebuild this draft?", "The stories are chosen again. Market figures are kept, and so are your edits to any story that stays. The brief is published if it has enough stories.") }}
   {% else %}
   {{ controls.render_action("Build now", edition_path ~ "/build", "refresh", class="button small") }}
   {% endif %}
