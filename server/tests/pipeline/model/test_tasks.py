@@ -9,12 +9,15 @@ from firstchai.pipeline.mover_reasons import MOVER_REASON_TASK
 from firstchai.pipeline.quiz.questions import QUESTION_TASK
 from firstchai.pipeline.stories.drafting import STORY_TASK
 from firstchai.pipeline.stories.ranking import SHARPEST_STORY_TASK, STORY_RANKING_TASK
+from firstchai.pipeline.voices.drafting import PIECE_TASK
+from firstchai.pipeline.voices.passages import PASSAGE_TASK
 
-WRITING_TASKS = [STORY_TASK, MOVER_REASON_TASK, QUESTION_TASK]
+WRITING_TASKS = [STORY_TASK, MOVER_REASON_TASK, QUESTION_TASK, PIECE_TASK]
 TASKS = [
     CONTEXT_CHECK_TASK,
     STORY_RANKING_TASK,
     SHARPEST_STORY_TASK,
+    PASSAGE_TASK,
     *WRITING_TASKS,
     *(task.verification_task for task in WRITING_TASKS),
 ]

@@ -2,14 +2,15 @@
 
 from typing import Any
 
+from firstchai.editions.models import MAX_TAKEAWAY_LENGTH
 from firstchai.pipeline.model.check import ContextCheck
 from firstchai.pipeline.mover_reasons import MoverReasonDraft
 from firstchai.pipeline.quiz.draft import QuestionDraft
 from firstchai.pipeline.stories.drafting import StoryDraft
 from firstchai.pipeline.stories.ranking import SharpestStory, StoryRanking
-from firstchai.pipeline.validation.figures import extract_figures
 from firstchai.pipeline.validation.words import split_keys, split_sentences
 from firstchai.pipeline.voices.drafting import PieceDraft
+from firstchai.pipeline.voices.passages import PassageChoice
 from firstchai.pipeline.writing.task import DraftReply
 from firstchai.pipeline.writing.verification import ClaimCheck, Verification
 from firstchai.pipeline.writing.writer import Source
@@ -41,8 +42,8 @@ def repeat_words(data: PromptData) -> ContextCheck:
 
 
 def rank_candidates(prepared: PreparedByTitle, data: PromptData) -> StoryRanking:
-    """Choose only the prepared stories if there are any, and otherwise put minor ones last."""
-    candidates = sorted(data["candidates"], key=_is_minor_candidate)
+    """Choose only the prepared stories, if any. Otherwise put those without a takeaway last."""
+    candidates = sorted(data["candidates"], key=_lacks_takeaway)
     candidate_ids = [candidate["id"] for candidate in candidates]
     ids_by_title = {candidate["title"]: candidate["id"] for candidate in candidates}
     # Two reports of one event share a prepared story, which is chosen once.
@@ -57,18 +58,18 @@ def rank_candidates(prepared: PreparedByTitle, data: PromptData) -> StoryRanking
     )
 
 
-def _is_minor_candidate(candidate: PromptData) -> bool:
-    return candidate["report_count"] == 1 and len(list_plain_sentences(candidate["excerpt"])) < 2
+def _lacks_takeaway(candidate: PromptData) -> bool:
+    """Extraction needs one statement for the summary and a short one for the takeaway."""
+    return all(
+        len(f"{candidate['publisher']} reports that {statement}.") > MAX_TAKEAWAY_LENGTH
+        for statement in list_plain_sentences(candidate["excerpt"])[1:]
+    )
 
 
 def choose_sharpest_story(prepared: PreparedByTitle, data: PromptData) -> SharpestStory:
-    """Choose the prepared story, or else the first with a figure in its headline."""
+    """Choose the prepared story, or else the first."""
     story = max(
-        data["stories"],
-        key=lambda story: (
-            get_by_headline(prepared, story["headline"]).is_sharpest,
-            bool(extract_figures(story["headline"])),
-        ),
+        data["stories"], key=lambda story: get_by_headline(prepared, story["headline"]).is_sharpest
     )
     return SharpestStory(id=story["id"])
 
@@ -92,6 +93,10 @@ def write_question(prepared: PreparedByTitle, data: PromptData) -> DraftReply[Qu
         return DraftReply[QuestionDraft](draft=replies.question)
     other_questions = [QuestionDraft(**other) for other in data["other_questions"]]
     return DraftReply[QuestionDraft](draft=extract_question(read_source(data), other_questions))
+
+
+def choose_first_passage(data: PromptData) -> PassageChoice:
+    return PassageChoice(id=data["passages"][0]["id"])
 
 
 def write_piece(prepared: PreparedByTitle, data: PromptData) -> DraftReply[PieceDraft]:

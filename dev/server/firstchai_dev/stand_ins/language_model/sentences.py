@@ -19,6 +19,8 @@ CLAUSE_OPENINGS = {
     r", following ": "This follows ",
     r", (driven|helped|supported|aided|boosted) by ": r"This is \1 by ",
     r", (highlight|reflect|mark|signal)l?ing ": r"This \1s ",
+    r", (emphasi[sz]|rais|underscor|indicat)ing ": r"This \1es ",
+    r", (an?) (?=(?:[a-z-]+ ){1,3}(?:for|of|in|from) [^,]+$)": r"This is \1 ",
 }
 NOT_PROSE = re.compile(
     r"[\"“”|?…:\[]|\.\.\.|^[^A-Z]|^(?:What|Why|How)\b|[a-z]{2}\d"

@@ -60,6 +60,7 @@ class LanguageModelStandIn:
             "story": partial(handlers.write_story, prepared),
             "mover_reason": partial(handlers.write_mover_reason, prepared),
             "question": partial(handlers.write_question, prepared),
+            "voices_passage": handlers.choose_first_passage,
             "voices_piece": partial(handlers.write_piece, prepared),
             "claim_verification": handlers.verify_draft,
             "mover_reason_verification": handlers.verify_draft,

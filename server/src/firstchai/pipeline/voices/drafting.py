@@ -12,6 +12,11 @@ from firstchai.pipeline.model.replies import Line, Reply
 from firstchai.pipeline.validation.validator import validate_text
 from firstchai.pipeline.validation.violation import Violation, ViolationKind
 from firstchai.pipeline.voices.markup import check_markup
+from firstchai.pipeline.voices.passages import (
+    INTRODUCTION_LENGTH,
+    MAX_EXCERPT_LENGTH,
+    select_excerpt,
+)
 from firstchai.pipeline.voices.source_store import MAX_CREDIT_LENGTH
 from firstchai.pipeline.writing.task import DraftReply, WritingTask
 from firstchai.pipeline.writing.verification import define_verification_task
@@ -22,8 +27,6 @@ from firstchai.voices.models import VoicesSource
 MIN_BODY_WORD_COUNT = 700
 MAX_BODY_WORD_COUNT = 1200
 MAX_TITLE_LENGTH = 100
-SPEAKER_SEARCH_LENGTH = 2000
-"""A source introduces its speakers at the start. Later names belong to people it discusses."""
 
 
 def _normalise_markdown(text: str) -> str:
@@ -49,8 +52,7 @@ PIECE_TASK = WritingTask(
     "voices_piece",
     DraftReply[PieceDraft],
     verification_task=define_verification_task("voices_verification"),
-    # Leaves room in the prompt for the instructions, a rejected draft and its violations.
-    max_source_length=22_000,
+    max_source_length=MAX_EXCERPT_LENGTH,
 )
 
 
@@ -58,7 +60,7 @@ def write_piece(writer: Writer, source: VoicesSource) -> PieceDraft | None:
     """Return None if the model declines the source or no draft passes the checks."""
     return writer.write_checked_draft(
         PIECE_TASK,
-        source=Source(source.outlet, source.url, source.text),
+        source=Source(source.outlet, source.url, select_excerpt(writer, source.text)),
         context={"category": CATEGORY_TITLES[source.category], "author": source.person},
         validate=partial(validate_piece, author=source.person),
     )
@@ -73,6 +75,7 @@ def validate_piece(draft: PieceDraft, source: Source, *, author: str | None) -> 
             f"{draft.title}\n{draft.body}",
             source_text=f"{source.text}\n{author or ''}",
             source_name=source.name,
+            is_long_form=True,
         ),
     ]
 
@@ -98,7 +101,7 @@ def _check_lengths(draft: PieceDraft) -> Iterator[Violation]:
 
 
 def _check_credit(draft: PieceDraft, source: Source, author: str | None) -> Iterator[Violation]:
-    introduction = f"{author or ''}\n{source.text[:SPEAKER_SEARCH_LENGTH]}"
+    introduction = f"{author or ''}\n{source.text[:INTRODUCTION_LENGTH]}"
     for speaker in draft.speakers:
         if not re.search(rf"(?<!\w){re.escape(speaker)}(?!\w)", introduction):
             message = f'The speaker "{speaker}" is not named at the start of the source.'
