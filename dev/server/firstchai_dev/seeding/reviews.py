@@ -32,11 +32,6 @@ def seed_reviews(runtime: Runtime, *, edition_dates: Sequence[date]) -> None:
 def _add_correction(edition: Edition, story: Story, now: datetime) -> None:
     note = f"An earlier version credited the wrong outlet. The report is from {story.source_name}."
     edition.corrections.append(
-        Correction(
-            story_id=story.id,
-            note=note,
-            created_at=now,
-            created_by=EDITOR_EMAIL,
-        )
+        Correction(story_id=story.id, note=note, created_at=now, created_by=EDITOR_EMAIL)
     )
     edition.status = EditionStatus.CORRECTED

@@ -7,6 +7,7 @@ from tests.factories.feeds import build_report
 @pytest.mark.parametrize(
     "title",
     [
+        "Sensex, Nifty open lower as Kosi Finance drags",
         "Narmada Motors Share Price Live Updates: the latest moves",
         "Budget LIVE: the minister begins her speech",
         "Stocks to buy: Kaveri Foods, Tapti Steel",

@@ -42,6 +42,6 @@ def test_first_two_business_stories_cover_india_and_the_world():
 
 
 def test_low_ranked_story_is_not_promoted_to_the_top_for_its_publisher():
-    order = compute_order([f"story {index}" for index in range(12)], ["Ledger"] * 11 + ["Wire"])
+    order = compute_order([f"story {index}" for index in range(16)], ["Ledger"] * 15 + ["Wire"])
 
-    assert order.index(11) == 6
+    assert order.index(15) == 6

@@ -24,7 +24,8 @@ PRICE_TICKER_PATTERN = compile_keywords(r"""
     (share|stock) price (today|history), (stock market|sensex|nifty) today,
     (gold|silver|petrol|diesel) (rates?|prices?) (today|in \w+ (today|on)), (gold|silver) rates? in,
     today\Ws (gold|silver|petrol|diesel), gold\W? (and )?silver (prices?|rates?),
-    top (gainers|losers), check record dates?
+    top (gainers|losers), check record dates?, opening bell,
+    (sensex|nifty\d*|markets?|indices) opens? (\d+ (points|pts) )?(higher|lower|flat)
 """)
 PREVIEW_PATTERN = compile_keywords(r"""
     week ahead, market outlook, markets? (this|next) week, things to watch,

@@ -9,7 +9,7 @@ from firstchai.pipeline.selection.classification import classify_region
 from firstchai.pipeline.selection.fingerprints import Fingerprint, build_fingerprint
 
 MAX_STORIES_PER_PUBLISHER = 2
-PUBLISHER_LOOKAHEAD = 6
+PUBLISHER_LOOKAHEAD = 10
 """A candidate further down than this is too weak to promote only for its publisher."""
 
 
