@@ -121,6 +121,8 @@ def test_plain_number_is_converted_to_its_spoken_form(text, expected):
         ("in May 20% of buyers", "in May twenty percent of buyers"),
         ("Nifty 50 January futures", "Nifty fifty January futures"),
         ("9:15 am", "nine fifteen A M"),
+        ("opens at 9:15.", "opens at nine fifteen."),
+        ("9:05-3:30", "nine oh five to three thirty"),
         ("9-11 am", "nine to eleven A M"),
         ("Q1-Q3", "first quarter to third quarter"),
         ("3.05pm", "three oh five P M"),

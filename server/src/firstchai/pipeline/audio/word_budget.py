@@ -5,8 +5,8 @@ from functools import cached_property
 
 from firstchai.pipeline.audio.pronunciation.spoken_text import convert_to_spoken_text
 
-# At 145 words a minute, with pauses, this is about 7 minutes 45 seconds.
-MAX_WORD_COUNT = 1050
+# At 145 words a minute, with pauses, this is about 7 minutes 15 seconds.
+MAX_WORD_COUNT = 1000
 
 REQUIRED_RANK = 0
 TAKEAWAY_RANK = 1

@@ -33,6 +33,10 @@ TIME_PATTERNS = (
     re.compile(r"\b(?P<hour>1[0-2]|0?\d)(?:[:.](?P<minute>[0-5]\d))? ?(?P<suffix>(?i:[ap]\.?m))\b"),
     re.compile(r"\b(?P<hour>[0-2]?\d):(?P<minute>[0-5]\d) (?P<suffix>IST|GMT|UTC|ET)\b"),
 )
+BARE_TIME_PATTERN = re.compile(
+    r"(?<![\d.,:])(?P<hour>[01]?\d|2[0-3]):(?P<minute>[0-5]\d)(?![.,:]?\d)(?P<suffix>)"
+)
+RATIO_CONTEXT_PATTERN = re.compile(r"\b(?:ratio|split|bonus|rights|swap|odds|scale)", re.IGNORECASE)
 PERIOD_PATTERN = re.compile(
     r"\b(?P<preposition>(?i:in|for|of|by|from|during|since|until) )?"
     r"(?P<period>Q[1-4]|[1-4]Q|H[12]|[12]H(?=FY))"
@@ -49,6 +53,8 @@ def spell_dates(text: str) -> str:
         text = pattern.sub(_insert_month_name, text)
     for pattern in TIME_PATTERNS:
         text = pattern.sub(_spell_time, text)
+    if not RATIO_CONTEXT_PATTERN.search(text):
+        text = BARE_TIME_PATTERN.sub(_spell_time, text)
     text = PERIOD_PATTERN.sub(_spell_period, text)
     text = NAMED_YEAR_PATTERN.sub(_spell_named_year, text)
     text = DAY_FIRST_PATTERN.sub(_spell_day_first_date, text)

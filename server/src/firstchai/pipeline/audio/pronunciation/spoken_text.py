@@ -31,7 +31,7 @@ COMPATIBILITY_CHARACTER_RULES: Rules = {
 }
 IDIOM_RULES: Rules = {
     r"\b24[x/]7\b": "twenty-four seven",
-    r"(?<=\d)-(?=[\d:.]+ ?[ap]m\b)|(?<=Q[1-4])-(?=Q[1-4])": " to ",
+    r"(?<=\d)-(?=[\d:.]+ ?[ap]m\b|\d\d?:\d\d)|(?<=Q[1-4])-(?=Q[1-4])": " to ",
     r"(?:\bNo\. ?|#)(?=\d)": "number ",
     r"(?<![^\s(])-(?=[\d₹$])": "minus ",
     r"(?<![^\s(₹$])\.(?=\d)": "0.",
