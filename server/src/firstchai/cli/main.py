@@ -1,30 +1,53 @@
 """The `firstchai` command."""
 
-import typer
-from sqlalchemy.exc import OperationalError
+from importlib import import_module
+from typing import Any
 
-from firstchai.cli import editions, editors, feeds, jobs, markets, server, sources, stories, voices
-from firstchai.cli.context import exit_with_error
+import typer
+from typer.core import TyperGroup
+from typer.main import get_group
+
+MODULE_NAMES_BY_COMMAND = {
+    "serve": "server",
+    "migrate": "server",
+    "openapi": "server",
+    "worker": "jobs",
+    "scheduler": "jobs",
+    "editions": "editions",
+    "voices": "voices",
+    "editors": "editors",
+    "sources": "sources",
+    "feeds": "feeds",
+    "markets": "markets",
+    "stories": "stories",
+}
+"""A command that has its module's name is the group of all that module's commands."""
+
+
+class LazyGroup(TyperGroup):
+    """Imports only the module of the command that runs, so that diagnostics start quickly."""
+
+    def list_commands(self, ctx: object) -> list[str]:
+        return list(MODULE_NAMES_BY_COMMAND)
+
+    def get_command(self, ctx: object, cmd_name: str) -> Any:
+        module_name = MODULE_NAMES_BY_COMMAND.get(cmd_name)
+        if module_name is None:
+            return None
+        group = get_group(import_module(f"firstchai.cli.{module_name}").commands)
+        group.name = module_name
+        return group if cmd_name == module_name else group.commands[cmd_name]
+
 
 cli = typer.Typer(
-    help="The First Chai server.",
-    no_args_is_help=True,
-    add_completion=False,
-    pretty_exceptions_enable=False,
+    cls=LazyGroup, no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False
 )
-cli.add_typer(server.commands)
-cli.add_typer(jobs.commands)
-cli.add_typer(editions.commands, name="editions")
-cli.add_typer(voices.commands, name="voices")
-cli.add_typer(editors.commands, name="editors")
-cli.add_typer(sources.commands, name="sources")
-cli.add_typer(feeds.commands, name="feeds")
-cli.add_typer(markets.commands, name="markets")
-cli.add_typer(stories.commands, name="stories")
+
+
+@cli.callback()
+def describe_program() -> None:
+    """The First Chai server."""
 
 
 def main() -> None:
-    try:
-        cli()
-    except OperationalError as error:
-        exit_with_error(f"the database at DATABASE_URL is unavailable: {error.orig}")
+    cli()

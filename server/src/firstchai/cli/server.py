@@ -16,7 +16,7 @@ def serve_api(
     context: typer.Context, host: str = "127.0.0.1", port: int = 8000, workers: int = 1
 ) -> None:
     """Serve the API, the public pages and the editor console."""
-    load_runtime(context)  # Reports invalid settings once, before any worker starts.
+    load_runtime(context)  # Reports a start-up error once, before any worker starts.
     uvicorn.run(
         "firstchai.application:create_production_application",
         factory=True,
@@ -33,7 +33,7 @@ def serve_api(
 @commands.command("migrate")
 def apply_migrations(context: typer.Context) -> None:
     """Bring the database schema up to date."""
-    migrate_database(load_runtime(context).engine)
+    migrate_database(load_runtime(context, allows_pending_migrations=True).engine)
 
 
 @commands.command("openapi")
