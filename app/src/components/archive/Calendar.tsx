@@ -53,7 +53,7 @@ export function Calendar({ archive }: { archive: ArchiveMonth }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: CARD_PADDING, paddingBottom: spacing.sm },
-  fullWidth: { marginHorizontal: -spacing.gutter },
+  fullWidth: { marginHorizontal: -spacing.gutter, borderRadius: 0 },
   row: { flexDirection: 'row' },
   weekdays: { marginBottom: spacing.xs },
   cell: { flex: 1 },

@@ -6,6 +6,7 @@ import { ErrorState } from '@/components/ui/ErrorState'
 import { TileGrid } from '@/components/ui/TileGrid'
 import { TileGridSkeleton } from '@/components/ui/TileGridSkeleton'
 import { strings } from '@/i18n'
+import { useProfileQuery } from '@/lib/account/queries'
 import { formatMonth } from '@/lib/archive/calendar'
 import type { ArchiveMonth } from '@/lib/archive/useArchiveMonth'
 import { useQuizScores } from '@/lib/quiz/playedQuizzes'
@@ -16,6 +17,8 @@ import { EditionTile } from './EditionTile'
 export function MonthEditions({ archive }: { archive: ArchiveMonth }): ReactElement {
   const { month, latestMonth, selectMonth, query, editions } = archive
   const today = useToday()
+  // Scores come from the stored profile, which this keeps current.
+  useProfileQuery()
   const scores = useQuizScores()
 
   if (editions.length > 0) {

@@ -12,7 +12,7 @@ export function MonthHeader({ archive }: { archive: ArchiveMonth }): ReactElemen
   const { month, hasNextMonth, selectMonth } = archive
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="cardTitle" style={styles.title}>
+      <Text role="heading" variant="cardTitle" isScaleCapped style={styles.title}>
         {formatMonth(month)}
       </Text>
       <IconButton

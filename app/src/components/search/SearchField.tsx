@@ -5,8 +5,11 @@ import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { MAX_FONT_SCALE } from '@/components/ui/Text'
 import { strings } from '@/i18n'
+import { useIsNarrow } from '@/lib/layout/useIsNarrow'
 import { MAX_SEARCH_TEXT_LENGTH, useIsSearchFetching } from '@/lib/search/queries'
 import { fontFamilies, radii, sizes, spacing, useColors } from '@/theme'
+
+const MIN_FULL_LABEL_WIDTH = 280
 
 type Props = { text: string; onChangeText: (text: string) => void; onFocus: () => void }
 
@@ -14,7 +17,8 @@ export function SearchField({ text, onChangeText, onFocus }: Props): ReactElemen
   const colors = useColors()
   const isFetching = useIsSearchFetching()
   const inputRef = useRef<TextInput>(null)
-  const { label, clear } = strings.archive.search
+  const { label, shortLabel, clear } = strings.archive.search
+  const placeholder = useIsNarrow(MIN_FULL_LABEL_WIDTH) ? shortLabel : label
 
   function clearText(): void {
     onChangeText('')
@@ -27,7 +31,7 @@ export function SearchField({ text, onChangeText, onFocus }: Props): ReactElemen
         ref={inputRef}
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={text}
         onChangeText={onChangeText}
         onFocus={onFocus}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { DeviceEventEmitter, Platform } from 'react-native'
 
 import { DEBOUNCE_DELAY_MS } from '@/lib/search/useDebouncedText'
 import { createEdition, createStory } from '@test/factories/editions'
@@ -49,6 +50,11 @@ async function scrollToEnd() {
 
 async function setConnected(isConnected) {
   act(() => runtime.services.network.setState({ isConnected }))
+  await advanceTime(SETTLE_DELAY_MS)
+}
+
+async function pressAndroidBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'))
   await advanceTime(SETTLE_DELAY_MS)
 }
 
@@ -182,3 +188,20 @@ test('returns to the calendar when closed', async () => {
 
   expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen()
 })
+
+if (Platform.OS === 'android') {
+  test('the back button closes search', async () => {
+    await pressAndroidBack()
+
+    expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen()
+  })
+
+  test('the back button returns from a story to the results', async () => {
+    await searchFor('banks')
+    await pressControl(/Headline 2/)
+
+    await pressAndroidBack()
+
+    expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('banks')
+  })
+}

@@ -32,7 +32,7 @@ export function SearchPanel({ text, onChangeText, onClose }: Props): ReactElemen
           )}
         </ScreenScrollView>
       ) : (
-        <SearchResults text={trimmedText} onClose={onClose} />
+        <SearchResults searchText={trimmedText} onClose={onClose} />
       )}
     </KeyboardAvoidingView>
   )

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react'
+import { memo, type ReactElement, useEffect } from 'react'
 
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
@@ -15,12 +15,12 @@ import { ResultList } from './ResultList'
 import { ResultsSkeleton } from './ResultsSkeleton'
 import { SearchOfflineState } from './SearchOfflineState'
 
-type Props = { text: string; onClose: () => void }
+type Props = { searchText: string; onClose: () => void }
 
-export function SearchResults({ text, onClose }: Props): ReactElement {
+// Memoised, so that a keystroke does not render the results again.
+const QueryResults = memo(function QueryResults({ searchText, onClose }: Props): ReactElement {
   const { accessibility } = useServices()
   const isOnline = useIsOnline()
-  const searchText = useDebouncedText(text)
   const query = useStorySearchQuery(searchText)
   const { noResults, searching, browse } = strings.archive.search
   const stories = query.isPlaceholderData ? undefined : query.data
@@ -48,4 +48,8 @@ export function SearchResults({ text, onClose }: Props): ReactElement {
     return <ResultList key={searchText} query={query} caption={countLabel ?? searching} />
   }
   return <ScreenScrollView keyboardDismissMode="on-drag">{renderStatus()}</ScreenScrollView>
+})
+
+export function SearchResults({ searchText, onClose }: Props): ReactElement {
+  return <QueryResults searchText={useDebouncedText(searchText)} onClose={onClose} />
 }

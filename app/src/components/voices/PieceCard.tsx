@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card'
 import { Tag } from '@/components/ui/Tag'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
+import { useIsNarrow } from '@/lib/layout/useIsNarrow'
 import type { VoicesPiece } from '@/lib/voices/types'
 import { spacing } from '@/theme'
 
@@ -22,6 +23,7 @@ export function PieceCard({
   navigationMethod = 'push',
 }: Props): ReactElement {
   const readingTime = strings.voices.readingTime(piece.readingMinutes)
+  const isHalfWidth = !useIsNarrow() && isTile
   return (
     <Card
       onPress={() => router[navigationMethod](`/voices/${piece.id}`)}
@@ -34,7 +36,7 @@ export function PieceCard({
       <View>
         <Text variant="captionStrong">{piece.sourcePerson}</Text>
         <Text variant="caption" color="textSecondary">
-          {[piece.sourceOutlet, readingTime].join(isTile ? '\n' : ', ')}
+          {[piece.sourceOutlet, readingTime].join(isHalfWidth ? '\n' : ', ')}
         </Text>
       </View>
     </Card>

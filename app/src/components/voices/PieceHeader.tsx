@@ -10,18 +10,25 @@ import { formatStoryDate } from '@/lib/reading/labels'
 import { getIstDate } from '@/lib/time/ist'
 import { useToday } from '@/lib/time/useClock'
 import type { VoicesPiece } from '@/lib/voices/types'
-import { spacing } from '@/theme'
+import { spacing, type TextVariant } from '@/theme'
+
+const MIN_HEADLINE_WIDTH = 300
+
+function useTitleVariant(): TextVariant {
+  const narrowVariant = useIsNarrow(MIN_HEADLINE_WIDTH) ? 'sectionTitle' : 'headline'
+  return useIsNarrow() ? narrowVariant : 'screenTitle'
+}
 
 export function PieceHeader({ piece }: { piece: VoicesPiece }): ReactElement {
   const date = formatStoryDate(getIstDate(piece.publishedAt), useToday())
-  const titleVariant = useIsNarrow() ? 'headline' : 'screenTitle'
+  const titleVariant = useTitleVariant()
   const { categories, readingTime, reader } = strings.voices
   return (
     <View style={styles.header}>
       <View style={[styles.row, styles.wrapping]}>
         <Tag label={categories[piece.category]} />
         <Text variant="caption" color="textSecondary">
-          {readingTime(piece.readingMinutes)}
+          {date}, {readingTime(piece.readingMinutes)}
         </Text>
       </View>
       <Text role="heading" variant={titleVariant} selectable>
@@ -34,7 +41,7 @@ export function PieceHeader({ piece }: { piece: VoicesPiece }): ReactElement {
       <View style={styles.row}>
         <Icon name="sparkles" size={14} color="brand" />
         <Text variant="caption" color="textSecondary" style={styles.note}>
-          {reader.writtenWithAi(date)}
+          {reader.writtenWithAi}
         </Text>
       </View>
     </View>

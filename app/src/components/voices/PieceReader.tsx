@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 
-import { Card } from '@/components/ui/Card'
 import { IconButton } from '@/components/ui/IconButton'
 import { LinkRow } from '@/components/ui/LinkRow'
 import { ListGroup } from '@/components/ui/ListGroup'
@@ -11,8 +9,8 @@ import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
 import { useOpenLink } from '@/lib/links/useOpenLink'
 import type { VoicesPiece } from '@/lib/voices/types'
-import { radii, spacing } from '@/theme'
 
+import { ArticleCard } from './ArticleCard'
 import { MarkdownBody } from './markdown/MarkdownBody'
 import { NextPiece } from './NextPiece'
 import { PieceHeader } from './PieceHeader'
@@ -34,9 +32,9 @@ export function PieceReader({ piece, notice }: Props): ReactElement {
       </NavigationHeader>
       <ProgressScrollView>
         <PieceHeader piece={piece} />
-        <Card role="article" style={styles.article}>
+        <ArticleCard role="article">
           <MarkdownBody markdown={piece.body} />
-        </Card>
+        </ArticleCard>
         <ListGroup>
           <LinkRow
             url={piece.sourceUrl}
@@ -55,12 +53,3 @@ export function PieceReader({ piece, notice }: Props): ReactElement {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  article: {
-    marginHorizontal: -spacing.gutter,
-    paddingHorizontal: spacing.gutter + spacing.xs,
-    paddingVertical: spacing.xl,
-    borderRadius: radii.floating,
-  },
-})

@@ -126,7 +126,13 @@ describe('reader', () => {
   test('says that the piece was written with AI', async () => {
     await renderVoices(TWO_WEEKS, PIECE_URL)
 
-    expect(screen.getByText('Written with AI from the source, Mon 4 Jan')).toBeOnTheScreen()
+    expect(screen.getByText('Written with AI from the source')).toBeOnTheScreen()
+  })
+
+  test('shows the IST date and the reading time', async () => {
+    await renderVoices(TWO_WEEKS, PIECE_URL)
+
+    expect(screen.getByText('Mon 4 Jan, 6 min read')).toBeOnTheScreen()
   })
 
   test('opens the next piece of the week', async () => {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 
+import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { SectionHeading } from '@/components/ui/SectionHeading'
 import { TileGrid } from '@/components/ui/TileGrid'
-import { Banner } from '@/components/ui/Banner'
 import { strings } from '@/i18n'
 import { useToday } from '@/lib/time/useClock'
 import type { VoicesWeek } from '@/lib/voices/types'

@@ -21,6 +21,7 @@ export const archive = {
   },
   search: {
     label: 'Search past stories',
+    shortLabel: 'Search',
     clear: 'Clear search',
     close: 'Close search',
     browse: 'Browse by date',

@@ -26,7 +26,7 @@ export const voices = {
       title: 'Coming this weekend',
       message: 'Essays on principles for work and life, due on Saturday and Sunday.',
     },
-    onePending: { title: 'One more to come', message: 'The second essay is due on Sunday.' },
+    onePending: { title: 'One more to come', message: 'Another essay is due by Sunday.' },
     skipped: { title: 'No essays that weekend', message: 'We’d rather leave a gap than fill it.' },
   },
   emptyWeek: {
@@ -38,7 +38,7 @@ export const voices = {
     action: 'Check again',
   },
   reader: {
-    writtenWithAi: (date: string): string => `Written with AI from the source, ${date}`,
+    writtenWithAi: 'Written with AI from the source',
     openOriginal: 'Open the original',
     disclaimer: (person: string): string =>
       `Written with AI from the linked source. The ideas belong to ${person}; the retelling is ours. Not investment advice.`,

@@ -10,7 +10,7 @@ async function prefetchLatestWeek(runtime: Runtime): Promise<void> {
   const { queryClient } = runtime
   // Waits for the request that draws Today, so as not to compete with it on a slow connection.
   await queryClient.query(defineLatestEditionIdQuery(runtime)).catch(noop)
-  await queryClient.query(defineVoicesWeekQuery(runtime, null)).catch(noop)
+  await queryClient.query({ ...defineVoicesWeekQuery(runtime, null), staleTime: 0 }).catch(noop)
 }
 
 export const voicesFeature: Feature = {

@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import { useServices } from '@/lib/runtime/useRuntime'
-import type { IsoDate } from '@/lib/time/ist'
 import { useToday } from '@/lib/time/useClock'
 
 import type { VoicesWeek } from './types'
