@@ -2,6 +2,10 @@ import type { ExpoConfig } from 'expo/config'
 
 const APPLICATION_ID = 'com.firstchai.app'
 
+export const EMBEDDED_FONTS = ['400Regular', '500Medium', '600SemiBold', '800ExtraBold'].map(
+  (face) => `@expo-google-fonts/inter/${face}/Inter_${face}.ttf`,
+)
+
 const config: ExpoConfig = {
   name: 'First Chai',
   slug: 'first-chai',
@@ -29,6 +33,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-background-task',
+    ['expo-font', { fonts: EMBEDDED_FONTS }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-video', { supportsBackgroundPlayback: true }],
     ['expo-notifications', { icon: './assets/notification.png', color: '#7A3A98' }],

@@ -3,7 +3,9 @@ import './preview/textInputState'
 
 import { registerApp } from '@/registerApp'
 
+import { loadPreviewFonts } from './preview/fonts'
 import { createPreviewServices } from './preview/services'
 
+void loadPreviewFonts()
 window.previewServices = createPreviewServices()
 registerApp(window.previewServices)

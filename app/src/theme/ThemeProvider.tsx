@@ -1,4 +1,6 @@
-import { createConfig, StyledProvider, useStyled } from '@gluestack-ui/themed'
+import { createConfig, useStyled } from '@gluestack-style/react'
+// The package root would bundle and evaluate about 1 MB of components that the app does not use.
+import { GluestackUIStyledProvider } from '@gluestack-ui/themed/build/components/Provider'
 import type { ReactElement, ReactNode } from 'react'
 
 import { type Colors, darkColors, lightColors } from './colors'
@@ -14,9 +16,9 @@ type Props = { colorMode: ColorMode; children: ReactNode }
 
 export function ThemeProvider({ colorMode, children }: Props): ReactElement {
   return (
-    <StyledProvider config={configs[colorMode]} colorMode={colorMode}>
+    <GluestackUIStyledProvider config={configs[colorMode]} colorMode={colorMode}>
       {children}
-    </StyledProvider>
+    </GluestackUIStyledProvider>
   )
 }
 

@@ -1,12 +1,15 @@
-import type { TextStyle } from 'react-native'
+import { Platform, type TextStyle } from 'react-native'
 
-/** Never set fontWeight beside these: Android then falls back to the system font. */
+/**
+ * iOS knows an embedded font by its PostScript name, and Android by its file name. Never set
+ * fontWeight beside these: Android then falls back to the system font.
+ */
 export const fontFamilies = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  extrabold: 'Inter_800ExtraBold',
-} as const
+  regular: Platform.select({ ios: 'Inter-Regular', default: 'Inter_400Regular' }),
+  medium: Platform.select({ ios: 'Inter-Medium', default: 'Inter_500Medium' }),
+  semibold: Platform.select({ ios: 'Inter-SemiBold', default: 'Inter_600SemiBold' }),
+  extrabold: Platform.select({ ios: 'Inter-ExtraBold', default: 'Inter_800ExtraBold' }),
+}
 
 const { regular, medium, semibold, extrabold } = fontFamilies
 
