@@ -1,11 +1,13 @@
 import { type ChildProcess, spawn } from 'node:child_process'
 import { existsSync } from 'node:fs'
 import path from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
 
 import { exitWithError, EXPO_ENVIRONMENT, REPOSITORY_ROOT } from './environment'
 
 const PYTHON_PATH = path.join(REPOSITORY_ROOT, 'server/.venv/bin/python')
 const EXPO_PATH = path.join(REPOSITORY_ROOT, 'node_modules/.bin/expo')
+const POLL_INTERVAL_MS = 250
 
 type Variables = Record<string, string>
 
@@ -45,17 +47,12 @@ export function waitForSuccess(child: ChildProcess): Promise<void> {
   })
 }
 
-/** Stops all of the processes when one of them exits or this process is told to stop. */
-export function superviseProcesses(children: ChildProcess[]): void {
-  let isStopping = false
-
-  function stopAll(exitCode: number): void {
-    if (isStopping) return
-    isStopping = true
-    process.exitCode = exitCode
-    children.forEach((child) => child.kill('SIGTERM'))
+/** Resolves to true once `url` answers with a success status, or to false if `child` exits first. */
+export async function waitForServer(child: ChildProcess, url: string): Promise<boolean> {
+  while (child.exitCode === null && child.signalCode === null) {
+    const response = await fetch(url).catch(() => null)
+    if (response?.ok) return true
+    await sleep(POLL_INTERVAL_MS)
   }
-
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAll(0))
-  for (const child of children) child.once('exit', (exitCode) => stopAll(exitCode ?? 1))
+  return false
 }

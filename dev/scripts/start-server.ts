@@ -1,5 +1,6 @@
 import { loadEnvironmentFile } from './environment'
-import { spawnDevServer, superviseProcesses } from './processes'
+import { spawnDevServer } from './processes'
+import { superviseProcess } from './supervisor'
 
 loadEnvironmentFile()
-superviseProcesses([spawnDevServer(process.argv.slice(2), {})])
+superviseProcess(spawnDevServer(process.argv.slice(2), {}))

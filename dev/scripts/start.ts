@@ -2,7 +2,8 @@ import { networkInterfaces } from 'node:os'
 import { parseArgs } from 'node:util'
 
 import { loadEnvironmentFile } from './environment'
-import { spawnDevServer, spawnExpo, superviseProcesses } from './processes'
+import { spawnDevServer, spawnExpo, waitForServer } from './processes'
+import { superviseProcess } from './supervisor'
 
 const METRO_PORT = '8081'
 const PREVIEW_PORT = '8082'
@@ -19,22 +20,33 @@ function getClockOffsetMs(): number {
   return typeof now === 'string' ? Date.parse(now) - Date.now() : 0
 }
 
+async function startDevelopment(): Promise<void> {
+  const apiPort = process.env.PORT || '8000'
+  const lanAddress = findLanAddress()
+  const localApiUrl = `http://127.0.0.1:${apiPort}`
+  const phoneApiUrl = `http://${lanAddress}:${apiPort}`
+
+  const serverArguments = ['--host', '0.0.0.0', ...process.argv.slice(2)]
+  const server = spawnDevServer(serverArguments, { PUBLIC_BASE_URL: phoneApiUrl })
+  superviseProcess(server)
+  // A server that cannot start prints one line, which Metro's output would bury.
+  if (!(await waitForServer(server, `${localApiUrl}/healthz`))) return
+
+  superviseProcess(
+    spawnExpo('app', ['start', '--dev-client', '--port', METRO_PORT], {
+      EXPO_PUBLIC_API_URL: phoneApiUrl,
+      REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+    }),
+  )
+  superviseProcess(
+    spawnExpo('dev', ['start', '--localhost', '--port', PREVIEW_PORT], {
+      EXPO_PUBLIC_API_URL: localApiUrl,
+      EXPO_PUBLIC_CLOCK_OFFSET_MS: String(getClockOffsetMs()),
+    }),
+  )
+  console.log(`  Browser preview   http://localhost:${PREVIEW_PORT}`)
+  console.log(`  Metro for phones  http://${lanAddress}:${METRO_PORT}\n`)
+}
+
 loadEnvironmentFile()
-const apiPort = process.env.PORT || '8000'
-const lanAddress = findLanAddress()
-const phoneApiUrl = `http://${lanAddress}:${apiPort}`
-
-superviseProcesses([
-  spawnDevServer(['--host', '0.0.0.0', ...process.argv.slice(2)], { PUBLIC_BASE_URL: phoneApiUrl }),
-  spawnExpo('app', ['start', '--dev-client', '--port', METRO_PORT], {
-    EXPO_PUBLIC_API_URL: phoneApiUrl,
-    REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
-  }),
-  spawnExpo('dev', ['start', '--port', PREVIEW_PORT], {
-    EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}`,
-    EXPO_PUBLIC_CLOCK_OFFSET_MS: String(getClockOffsetMs()),
-  }),
-])
-
-console.log(`Browser preview   http://localhost:${PREVIEW_PORT}`)
-console.log(`Metro for phones  http://${lanAddress}:${METRO_PORT}`)
+void startDevelopment()
