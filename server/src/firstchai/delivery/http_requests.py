@@ -1,9 +1,12 @@
 """Sends one request, and interprets the failures that all transports share."""
 
-from collections.abc import Callable
+import ssl
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import datetime, timedelta
 from email.utils import parsedate_to_datetime
 from http import HTTPStatus
+from itertools import cycle
 
 import httpx2
 from pydantic import ValidationError
@@ -12,6 +15,7 @@ from firstchai.delivery.outcomes import Outcome, OutcomeKind
 
 REQUEST_TIMEOUT = httpx2.Timeout(10)
 MAX_RETRY_AFTER = timedelta(days=1)
+ROTATED_CLIENT_COUNT = 10
 
 # These are raised before any byte of the request is written.
 UNSENT_ERRORS = (httpx2.ConnectError, httpx2.ConnectTimeout, httpx2.PoolTimeout, httpx2.ProxyError)
@@ -29,9 +33,24 @@ DEFAULT_KIND_BY_STATUS: dict[int, OutcomeKind] = {
 }
 
 
-def create_http_client() -> httpx2.AsyncClient:
+def create_http_client(ssl_context: ssl.SSLContext | None = None) -> httpx2.AsyncClient:
     # APNs accepts only HTTP/2. The dispatcher limits concurrency, so the pool needs no limit.
-    return httpx2.AsyncClient(http2=True, timeout=REQUEST_TIMEOUT, limits=httpx2.Limits())
+    return httpx2.AsyncClient(
+        verify=ssl_context or True, http2=True, timeout=REQUEST_TIMEOUT, limits=httpx2.Limits()
+    )
+
+
+@asynccontextmanager
+async def open_client_rotation() -> AsyncIterator[Iterator[httpx2.AsyncClient]]:
+    """Yield an endless rotation of clients, each with its own connection pool.
+
+    A pool's cost per request grows with its open requests, and a dropped HTTP/2 connection leaves
+    the outcome of all its requests unknown. Several small pools limit both.
+    """
+    ssl_context = httpx2.create_ssl_context()  # Shared, because loading certificates is slow.
+    async with AsyncExitStack() as stack:
+        clients = [create_http_client(ssl_context) for _ in range(ROTATED_CLIENT_COUNT)]
+        yield cycle([await stack.enter_async_context(client) for client in clients])
 
 
 async def send_request(

@@ -1,5 +1,6 @@
 """Apple Push Notification service, with token-based authentication."""
 
+from collections.abc import Iterator
 from datetime import timedelta
 
 import httpx2
@@ -34,9 +35,9 @@ class _ErrorBody(BaseModel):
 
 class ApnsClient(PushClient):
     def __init__(
-        self, http_client: httpx2.AsyncClient, *, runtime: Runtime, config: ApnsConfig
+        self, http_clients: Iterator[httpx2.AsyncClient], *, runtime: Runtime, config: ApnsConfig
     ) -> None:
-        super().__init__(http_client, clock=runtime.clock, cache_key=config)
+        super().__init__(http_clients, clock=runtime.clock, cache_key=config)
         self._settings = runtime.settings
         self._config = config
 
@@ -60,7 +61,7 @@ class ApnsClient(PushClient):
     def _build_request(self, push: Push, *, endpoint_url: str) -> httpx2.Request:
         notification = push.notification
         alert = {"title": notification.title, "body": notification.body}
-        return self._http_client.build_request(
+        return httpx2.Request(
             "POST",
             f"{endpoint_url}/{push.token}",
             headers={

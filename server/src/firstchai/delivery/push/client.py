@@ -2,7 +2,7 @@
 
 import asyncio
 from abc import ABC, abstractmethod
-from collections.abc import Hashable, Mapping
+from collections.abc import Hashable, Iterator, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Literal
@@ -48,9 +48,9 @@ class PushClient(ABC):
     """Serves one run, in which it creates at most one credential."""
 
     def __init__(
-        self, http_client: httpx2.AsyncClient, *, clock: Clock, cache_key: Hashable
+        self, http_clients: Iterator[httpx2.AsyncClient], *, clock: Clock, cache_key: Hashable
     ) -> None:
-        self._http_client = http_client
+        self._http_clients = http_clients
         self._clock = clock
         self._cache_key = cache_key
         self._renewal: asyncio.Task[Credential | Outcome] | None = None
@@ -72,7 +72,8 @@ class PushClient(ABC):
     async def _send_with_credential(self, push: Push, credential: Credential) -> Outcome:
         request = self._build_request(push, endpoint_url=credential.endpoint_url)
         request.headers["Authorization"] = credential.authorization_header
-        return await send_request(self._http_client, request, parse_response=self._parse_response)
+        http_client = next(self._http_clients)
+        return await send_request(http_client, request, parse_response=self._parse_response)
 
     @abstractmethod
     async def _create_credential(self) -> Credential | Outcome:

@@ -1,7 +1,7 @@
 """Sends one notification to every due registration, on both platforms at once."""
 
 import asyncio
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time
 from functools import partial
@@ -21,7 +21,7 @@ from firstchai.delivery.dispatch import (
     list_addresses,
 )
 from firstchai.delivery.enums import Channel, Transport
-from firstchai.delivery.http_requests import create_http_client
+from firstchai.delivery.http_requests import open_client_rotation
 from firstchai.delivery.outcomes import OutcomeKind
 from firstchai.delivery.push.apns import ApnsClient
 from firstchai.delivery.push.client import Notification, Push, PushClient
@@ -50,22 +50,22 @@ class Broadcast:
 
 def send_broadcast(runtime: Runtime, broadcast: Broadcast) -> None:
     async def send_to_all_platforms() -> None:
-        async with create_http_client() as http_client, asyncio.TaskGroup() as task_group:
-            for platform, client in create_push_clients(runtime, http_client).items():
+        async with open_client_rotation() as http_clients, asyncio.TaskGroup() as task_group:
+            for platform, client in create_push_clients(runtime, http_clients).items():
                 task_group.create_task(_send_to_platform(runtime, broadcast, platform, client))
 
     asyncio.run(send_to_all_platforms())
 
 
 def create_push_clients(
-    runtime: Runtime, http_client: httpx2.AsyncClient
+    runtime: Runtime, http_clients: Iterator[httpx2.AsyncClient]
 ) -> dict[PushPlatform, PushClient]:
     clients: dict[PushPlatform, PushClient] = {}
     if config := find_apns_config(runtime.settings):
-        clients[PushPlatform.IOS] = ApnsClient(http_client, runtime=runtime, config=config)
+        clients[PushPlatform.IOS] = ApnsClient(http_clients, runtime=runtime, config=config)
     if path := runtime.settings.fcm_service_account_path:
         clients[PushPlatform.ANDROID] = FcmClient(
-            http_client, runtime=runtime, service_account_path=path
+            http_clients, runtime=runtime, service_account_path=path
         )
     return clients
 

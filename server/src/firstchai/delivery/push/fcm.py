@@ -1,6 +1,7 @@
 """Firebase Cloud Messaging HTTP v1, authenticated with a service account."""
 
 import json
+from collections.abc import Iterator
 from datetime import datetime, timedelta
 from http import HTTPStatus
 from pathlib import Path
@@ -53,9 +54,13 @@ class _ErrorBody(BaseModel):
 
 class FcmClient(PushClient):
     def __init__(
-        self, http_client: httpx2.AsyncClient, *, runtime: Runtime, service_account_path: Path
+        self,
+        http_clients: Iterator[httpx2.AsyncClient],
+        *,
+        runtime: Runtime,
+        service_account_path: Path,
     ) -> None:
-        super().__init__(http_client, clock=runtime.clock, cache_key=service_account_path)
+        super().__init__(http_clients, clock=runtime.clock, cache_key=service_account_path)
         self._base_url = runtime.settings.fcm_base_url
         self._service_account_path = service_account_path
 
@@ -68,7 +73,7 @@ class FcmClient(PushClient):
             return Outcome(OutcomeKind.STOPPED, error=error_text)
         form = {"grant_type": JWT_BEARER_GRANT_TYPE, "assertion": assertion}
         try:
-            response = await self._http_client.post(account.token_uri, data=form)
+            response = await next(self._http_clients).post(account.token_uri, data=form)
         except httpx2.RequestError as error:
             return Outcome(OutcomeKind.THROTTLED, error=f"{type(error).__name__} from token_uri")
         try:
@@ -103,7 +108,7 @@ class FcmClient(PushClient):
                 "collapseKey": notification.type,
             },
         }
-        return self._http_client.build_request("POST", endpoint_url, json={"message": message})
+        return httpx2.Request("POST", endpoint_url, json={"message": message})
 
     def _parse_response(self, response: httpx2.Response) -> Outcome:
         if response.is_success:

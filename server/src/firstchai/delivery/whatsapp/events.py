@@ -1,5 +1,6 @@
 """The parts of a webhook payload that the server reads."""
 
+from datetime import UTC, datetime
 from functools import cached_property
 from typing import Annotated
 
@@ -8,12 +9,16 @@ from pydantic import AliasChoices, AliasPath, AwareDatetime, BaseModel, Field
 from firstchai.delivery.whatsapp.identifiers import Contact
 
 Identifier = Annotated[str, Field(pattern=r"^[!-~]{0,256}$")]
+Timestamp = Annotated[
+    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+]
+"""Bounded, so that date arithmetic on it cannot overflow."""
 
 
 class Event(BaseModel):
     """Each type of event has its own names for the contact's identifiers."""
 
-    timestamp: AwareDatetime
+    timestamp: Timestamp
     phone_number: Identifier = Field(
         default="", validation_alias=AliasChoices("from", "recipient_id", "wa_id"), repr=False
     )
