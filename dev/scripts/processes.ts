@@ -31,11 +31,14 @@ export function spawnExpo(
   expoArguments: string[],
   variables: Variables = {},
 ): ChildProcess {
-  return spawn(EXPO_PATH, expoArguments, {
+  const child = spawn(EXPO_PATH, expoArguments, {
     cwd: path.join(REPOSITORY_ROOT, workspace),
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...variables },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    // On a terminal, Expo prints a page of key commands that cannot work without stdin.
+    stdio: ['ignore', 'pipe', 'inherit'],
   })
+  child.stdout.pipe(process.stdout)
+  return child
 }
 
 export function waitForSuccess(child: ChildProcess): Promise<void> {
