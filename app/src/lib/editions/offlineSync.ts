@@ -4,6 +4,7 @@ import { noop } from '@tanstack/react-query'
 import type { EditionSummary } from '@/api/types'
 import { defineQuizQuery, QUIZ_KEY_PREFIX } from '@/lib/quiz/queries'
 import type { Runtime } from '@/lib/runtime/types'
+import { setPersistedQueryData } from '@/lib/storage/setPersistedQueryData'
 
 import {
   defineEditionQuery,
@@ -11,7 +12,6 @@ import {
   defineRecentEditionsQuery,
   EDITION_KEY_PREFIX,
 } from './queries'
-import { setPersistedQueryData } from './setPersistedQueryData'
 
 // Revisions live in the query cache, so that one write stores them with the content they describe.
 const REVISION_KEY_PREFIX = 'editionRevision'

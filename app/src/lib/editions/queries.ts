@@ -5,9 +5,9 @@ import type { Edition, EditionSummary } from '@/api/types'
 import type { QueryDefinition } from '@/lib/network/createQueryClient'
 import type { Runtime } from '@/lib/runtime/types'
 import { useRuntime } from '@/lib/runtime/useRuntime'
+import { setPersistedQueryData } from '@/lib/storage/setPersistedQueryData'
 import type { IsoDate } from '@/lib/time/ist'
 
-import { setPersistedQueryData } from './setPersistedQueryData'
 
 export const EDITION_KEY_PREFIX = 'edition'
 
@@ -62,10 +62,6 @@ export function defineMonthEditionsQuery(
 
 export function useEditionQuery(date: IsoDate): UseQueryResult<Edition> {
   return useQuery(defineEditionQuery(useRuntime(), date))
-}
-
-export function useLatestEditionIdQuery(): UseQueryResult<IsoDate> {
-  return useQuery(defineLatestEditionIdQuery(useRuntime()))
 }
 
 /** When the server last named its latest edition; undefined until it has since launch. */
