@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet'
 import { Icon } from '@/components/ui/Icon'
 import { PressableScale } from '@/components/ui/PressableScale'
+import { ProgressCircle } from '@/components/ui/ProgressCircle'
 import { strings } from '@/i18n'
 import { deleteDownload, downloadEpisode } from '@/lib/downloads/actions'
 import { useHasDownload } from '@/lib/downloads/downloadsStore'
@@ -12,12 +13,11 @@ import type { Episode } from '@/lib/episodes/episode'
 import { useRuntime } from '@/lib/runtime/useRuntime'
 import { radii, sizes, useColors } from '@/theme'
 
-import { ProgressRing } from './ProgressRing'
-
 /** Starts a download, cancels a running one, or asks before deleting a complete one. */
 export function DownloadToggle({ episode }: { episode: Episode }): ReactElement {
   const runtime = useRuntime()
-  const buttonStyle = [styles.button, { backgroundColor: useColors().card }]
+  const colors = useColors()
+  const buttonStyle = [styles.button, { backgroundColor: colors.card }]
   const hasDownload = useHasDownload(episode.editionId)
   const percent = useTransfersStore(
     (state) => findRunningTransfer(episode.editionId, state)?.percent,
@@ -58,7 +58,9 @@ export function DownloadToggle({ episode }: { episode: Episode }): ReactElement 
           onPress={handleDelete}
           style={buttonStyle}
         >
-          <ProgressRing percent={percent} />
+          <ProgressCircle size={24} fraction={percent / 100}>
+            <View style={[styles.stopSymbol, { backgroundColor: colors.brand }]} />
+          </ProgressCircle>
         </PressableScale>
       )}
       <ConfirmSheet
@@ -79,4 +81,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
+  stopSymbol: { width: 8, height: 8, borderRadius: 2 },
 })

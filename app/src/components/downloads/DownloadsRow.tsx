@@ -14,7 +14,7 @@ export function DownloadsRow(): ReactElement {
       icon="arrow-down-circle-outline"
       title={title}
       value={downloads.length > 0 ? formatTotalSize(downloads) : none}
-      onPress={() => router.push('/settings/downloads')}
+      onPress={() => router.navigate('/settings/downloads')}
     />
   )
 }

@@ -1,6 +1,4 @@
-function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`
-}
+import { formatCount } from './formatCount'
 
 export const player = {
   title: 'Now playing',

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { onlineManager } from '@tanstack/react-query'
 
+import { useAccountStore } from '@/lib/account/accountStore'
 import { deleteDownload } from '@/lib/downloads/actions'
 import { useDownloadsStore } from '@/lib/downloads/downloadsStore'
 import { extractEpisode } from '@/lib/episodes/episode'
@@ -109,7 +110,7 @@ describe('source', () => {
     expect((await startEpisode()).options.uri).toBe(FILE_URI)
   })
 
-  test('is the stream when the file is missing, and the download is forgotten', async () => {
+  test('is the stream when the file is missing, and the download record is removed', async () => {
     createDownload(runtime)
     runtime.services.episodeFiles.fileNames.clear()
 
@@ -158,6 +159,24 @@ describe('after a correction', () => {
 
     expect((await startEpisode(extractEpisode(correctedEdition))).options.uri).toBe(FILE_URI)
   })
+
+  test.each([
+    ['failed', true, { uri: FILE_URI, startSec: 77 }],
+    ['buffering', false, { uri: FILE_URI, startSec: 77 }],
+    ['buffering', true, { uri: correctedEdition.audio.url }],
+  ])(
+    'a stream with status=%s and isOnline=%s continues from %j',
+    async (status, isOnline, expected) => {
+      createDownload(runtime)
+      cacheEdition(runtime, correctedEdition)
+      await playUntil(100)
+      onlineManager.setOnline(isOnline)
+
+      await reportStatus(status)
+
+      expect(audioPlayer.getLastSession().options).toMatchObject(expected)
+    },
+  )
 })
 
 describe('with the middle chapter hidden', () => {
@@ -229,6 +248,16 @@ test('a lock-screen pause saves the exact position', async () => {
   await reportStatus('paused')
 
   expect(usePlayerStore.getState().savedPositionSec).toBe(3.25)
+})
+
+test('revoking the device stops playback', async () => {
+  const stopFeature = playerFeature.start(runtime)
+  const session = await playUntil(100)
+
+  useAccountStore.setState({ isRevoked: true })
+  stopFeature()
+
+  expect(session.release).toHaveBeenCalledTimes(1)
 })
 
 test('clearing local data stops playback', async () => {

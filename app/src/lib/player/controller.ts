@@ -3,19 +3,10 @@ import type { Runtime } from '@/lib/runtime/types'
 
 import { releaseSession, usePlaybackStore, usePlayerStore } from './playerStore'
 import { isEpisodeFinished, savePosition, seekToPosition } from './position'
-import { mapPosition, selectRendering } from './renderings'
-import { loadSession } from './session'
+import { selectRendering } from './renderings'
+import { loadSession, setEpisode } from './session'
 
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2]
-
-function setEpisode(episode: Episode): void {
-  const previousEpisode = usePlayerStore.getState().episode
-  if (previousEpisode?.id === episode.id) return
-  releaseSession()
-  usePlayerStore.setState({ episode })
-  const { positionSec } = usePlaybackStore.getState()
-  seekToPosition(previousEpisode ? mapPosition(previousEpisode, positionSec, episode) : 0)
-}
 
 function startPlayback(runtime: Runtime, episode: Episode): void {
   usePlayerStore.setState({ isMiniPlayerVisible: true })

@@ -1,3 +1,4 @@
+import { useAccountStore } from '@/lib/account/accountStore'
 import { useDownloadsStore } from '@/lib/downloads/downloadsStore'
 import { deleteUnreferencedFiles } from '@/lib/downloads/files'
 import { startDownloadSync } from '@/lib/downloads/sync'
@@ -7,6 +8,7 @@ import { combineUnsubscribes } from '@/lib/runtime/combineUnsubscribes'
 import type { Feature } from '@/lib/runtime/types'
 import type { Unsubscribe } from '@/services/types'
 
+import { dismissPlayer } from './controller'
 import { playerLifecycle, usePlaybackStore } from './playerStore'
 import { updatePosition } from './position'
 
@@ -18,8 +20,16 @@ function trackHiddenSections(): Unsubscribe {
   })
 }
 
+/** The revoked-device screen has no playback controls. */
+function trackRevocation(): Unsubscribe {
+  return useAccountStore.subscribe(({ isRevoked }) => {
+    if (isRevoked) dismissPlayer()
+  })
+}
+
 export const playerFeature: Feature = {
   stores: [playerLifecycle, useDownloadsStore, transfersLifecycle],
-  start: (runtime) => combineUnsubscribes([trackHiddenSections(), startDownloadSync(runtime)]),
+  start: (runtime) =>
+    combineUnsubscribes([trackHiddenSections(), trackRevocation(), startDownloadSync(runtime)]),
   clear: deleteUnreferencedFiles,
 }

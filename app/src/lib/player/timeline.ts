@@ -12,7 +12,7 @@ const LOCK_SCREEN_SKIP_SEC = 10
 /** A range of the file that plays. */
 type Span = { startSec: number; durationSec: number }
 
-export type Chapter = Span & { sectionId: SectionId }
+type Chapter = Span & { sectionId: SectionId }
 
 export type Timeline = {
   /** The greeting, then the chapters. */
