@@ -3,18 +3,21 @@ import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 
 import { combineUnsubscribes } from '@/lib/runtime/combineUnsubscribes'
-import type { Network, Unsubscribe } from '@/services/types'
+import type { Network, NetworkState, Unsubscribe } from '@/services/types'
+
+function setOnlineState({ isConnected }: NetworkState): void {
+  onlineManager.setOnline(isConnected)
+}
 
 /** Tells React Query when the phone is online and when the app is in the foreground. */
 export function trackConnectivity(network: Network): Unsubscribe {
-  void network.getState().then((state) => onlineManager.setOnline(state.isConnected))
-  const subscription = AppState.addEventListener('change', (status) =>
-    focusManager.setFocused(status === 'active'),
-  )
-  return combineUnsubscribes([
-    network.onChange((state) => onlineManager.setOnline(state.isConnected)),
-    () => subscription.remove(),
-  ])
+  void network.getState().then(setOnlineState)
+  const subscription = AppState.addEventListener('change', (status) => {
+    focusManager.setFocused(status === 'active')
+    // Android reports no network to a background app that it has blocked, and no change on unblocking.
+    if (status === 'active') void network.getState().then(setOnlineState)
+  })
+  return combineUnsubscribes([network.onChange(setOnlineState), () => subscription.remove()])
 }
 
 export function onForeground(listener: () => void): Unsubscribe {

@@ -1,4 +1,9 @@
-import { onlineManager, QueryClient, type UseQueryOptions } from '@tanstack/react-query'
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query'
 
 import { isRefusal } from '@/api/ApiError'
 
@@ -6,6 +11,12 @@ const MAX_RETRY_COUNT = 1
 
 /** Options that both useQuery and the QueryClient's methods accept. */
 export type QueryDefinition<Data> = UseQueryOptions<Data> & { queryFn: () => Promise<Data> }
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  // React Query pauses a retry until the app is in the foreground, which would stall a background task.
+  const canRetryNow = onlineManager.isOnline() && focusManager.isFocused()
+  return canRetryNow && failureCount < MAX_RETRY_COUNT && !isRefusal(error)
+}
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -18,8 +29,7 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: 'always',
         refetchOnWindowFocus: 'always',
-        retry: (failureCount, error) =>
-          failureCount < MAX_RETRY_COUNT && onlineManager.isOnline() && !isRefusal(error),
+        retry: shouldRetry,
       },
       mutations: { networkMode: 'always' },
     },

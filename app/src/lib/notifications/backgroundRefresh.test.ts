@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { usePreferencesStore } from '@/lib/preferences/preferencesStore'
+import { addAttempt, findAttempt } from '@/lib/quiz/attemptsStore'
 import { resetStores, restoreLocalData } from '@/lib/runtime/lifecycle'
 import { createTestRuntime } from '@test/createTestRuntime'
 import { createEdition, serveEditions, TODAY } from '@test/factories/editions'
 import { createEarlyMorningRuntime, parseIstTime } from '@test/factories/notifications'
+import { createAttempt, createResultHandler } from '@test/factories/quizzes'
 
 import { refreshInBackground } from './backgroundRefresh'
+
+const TASK_INTERVAL_MS = 30 * 60 * 1000
 
 let runtime
 
@@ -29,6 +33,14 @@ test('with no UI, schedules today’s headline at the stored reminder time', asy
     time: parseIstTime('07:30'),
     headline: 'Headline 1',
   })
+})
+
+test('sends a queued quiz attempt even when the edition cannot be fetched', async () => {
+  runtime.server.onGet('/editions/latest').timeout()
+  runtime.server.onPost('/attempts').reply(createResultHandler())
+  addAttempt(createAttempt({ id: 'offline-attempt' }))
+  await expect(refreshInBackground(runtime)).rejects.toMatchObject({ code: 'UNREACHABLE' })
+  expect(findAttempt('offline-attempt').status).toBe('counted')
 })
 
 test('stores the edition for the next launch', async () => {
@@ -57,6 +69,7 @@ test('still schedules the reminder, in general words, when the fetch fails', asy
 
 test('sends no request once today’s edition is on the phone', async () => {
   await refreshInBackground(runtime)
+  await jest.advanceTimersByTimeAsync(TASK_INTERVAL_MS)
   runtime.server.resetHistory()
   await refreshInBackground(runtime)
   expect(runtime.server.history).toHaveLength(0)
