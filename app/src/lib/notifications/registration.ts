@@ -51,10 +51,15 @@ function expireRegistration(): void {
   }))
 }
 
+/** APNs and FCM can time out on a slow connection. The registered token is then still valid. */
+async function getPushToken({ services }: Runtime): Promise<PushToken | null> {
+  const { permission, registration } = useNotificationStore.getState()
+  if (permission !== 'granted') return null
+  return (await services.push.registerToken()) ?? registration?.request ?? null
+}
+
 export async function updateRegistration(runtime: Runtime): Promise<void> {
-  const { network, push } = runtime.services
-  if (!(await network.getState()).isConnected) return
-  const isGranted = useNotificationStore.getState().permission === 'granted'
-  const token = isGranted ? await push.registerToken() : null
+  if (!(await runtime.services.network.getState()).isConnected) return
+  const token = await getPushToken(runtime)
   await (token ? saveRegistration(runtime, token) : deleteRegistration(runtime))
 }
