@@ -3,6 +3,9 @@ export const lightColors = {
   card: '#FFFFFF',
   cardMuted: '#F4F2F7',
   divider: '#DAD7E3',
+  /** Translucent, so that it shows on the canvas, a card and the header glow. */
+  segmentTrack: '#524A7A1C',
+  selectedSegment: '#FFFFFF',
   textPrimary: '#1B2230',
   textSecondary: '#525B6E',
   brand: '#7A3A98',
@@ -26,6 +29,8 @@ export const darkColors: Colors = {
   card: '#1F1D29',
   cardMuted: '#2A2736',
   divider: '#363345',
+  segmentTrack: '#ABA0DC1F',
+  selectedSegment: '#55506E',
   textPrimary: '#F2F0F7',
   textSecondary: '#ABA8BD',
   brand: '#D2A3EC',

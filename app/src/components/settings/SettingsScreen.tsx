@@ -54,7 +54,6 @@ export function SettingsScreen(): ReactElement {
             options={THEME_OPTIONS}
             value={theme}
             onChange={(value) => usePreferencesStore.setState({ theme: value })}
-            trackFill="background"
             style={{ marginVertical: spacing.md }}
           />
         </ListGroup>
@@ -67,7 +66,7 @@ export function SettingsScreen(): ReactElement {
             icon="information-circle-outline"
             title={labels.about.title}
             subtitle={labels.about.summary}
-            onPress={() => router.push('/settings/about')}
+            onPress={() => router.navigate('/settings/about')}
           />
           <DeleteDataRow />
         </ListGroup>

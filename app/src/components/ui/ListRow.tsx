@@ -53,7 +53,7 @@ export function ListRow({
   )
   if (!onPress) {
     return (
-      <View style={styles.row} {...accessibilityProps}>
+      <View style={[styles.row, !trailing && styles.paragraphRow]} {...accessibilityProps}>
         {content}
       </View>
     )
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingVertical: spacing.md,
   },
+  paragraphRow: { alignItems: 'flex-start', paddingVertical: spacing.lg },
   texts: { flex: 1, gap: 2 },
   titleLine: {
     flexDirection: 'row',

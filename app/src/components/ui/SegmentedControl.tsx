@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
-import { type ColorName, radii, sizes, spacing, useColors } from '@/theme'
+import { radii, sizes, spacing, useColors } from '@/theme'
 
 import { PressableScale } from './PressableScale'
 import { Text } from './Text'
@@ -11,8 +11,6 @@ type Props<Value extends string> = {
   options: { value: Value; label: string }[]
   value: Value
   onChange: (value: Value) => void
-  /** Use cardMuted inside a card. */
-  trackFill?: ColorName
   style?: StyleProp<ViewStyle>
 }
 
@@ -21,7 +19,6 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  trackFill = 'divider',
   style,
 }: Props<Value>): ReactElement {
   const colors = useColors()
@@ -29,7 +26,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors[trackFill] }, style]}
+      style={[styles.track, { backgroundColor: colors.segmentTrack }, style]}
     >
       {options.map((option) => {
         const isSelected = option.value === value
@@ -42,7 +39,9 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.card }]}>
+            <View
+              style={[styles.segment, isSelected && { backgroundColor: colors.selectedSegment }]}
+            >
               <Text
                 variant="captionStrong"
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
