@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react'
 
 import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
+import { ErrorBanner } from '@/components/ui/ErrorBanner'
 import { ListRow } from '@/components/ui/ListRow'
 import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
 import { useProfileQuery } from '@/lib/account/queries'
 import { useRecoveryCodeMutation } from '@/lib/account/recovery'
-import { getErrorMessage } from '@/lib/network/getErrorMessage'
 
 import { IssuedRecoveryCode } from './IssuedRecoveryCode'
 
@@ -47,13 +47,7 @@ export function RecoveryCodeRow(): ReactElement {
           <>
             <Text color="textSecondary">{labels.explanation}</Text>
             {hasCode && <Banner icon="key-outline" message={labels.replaceWarning} />}
-            {mutation.isError && (
-              <Banner
-                tone="warning"
-                icon="alert-circle-outline"
-                message={getErrorMessage(mutation.error)}
-              />
-            )}
+            {mutation.isError && <ErrorBanner error={mutation.error} />}
             <Button
               label={hasCode ? labels.replace : labels.create}
               onPress={issueCode}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 
 import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
@@ -11,18 +11,13 @@ function closeSheet(): void {
   useAccountStore.setState({ isNicknameRefused: false })
 }
 
-function RefusalMessage(): ReactElement {
-  // Read once, so that the closing sheet does not name the nickname that was just accepted.
-  const [nickname] = useState(useAccountStore.getState().nickname)
-  return <Text color="textSecondary">{strings.account.nickname.refused(nickname)}</Text>
-}
-
 /** Reading needs no nickname, so the reader can close this. The next refusal opens it again. */
 export function RefusedNicknameSheet(): ReactElement {
   const isOpen = useAccountStore((account) => account.isNicknameRefused)
+  const nickname = useAccountStore((account) => account.nickname)
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet} title={strings.account.nickname.refusedTitle}>
-      <RefusalMessage />
+      <Text color="textSecondary">{strings.account.nickname.refused(nickname)}</Text>
       <NicknameForm defaultValue="" onSaved={closeSheet} />
     </Sheet>
   )

@@ -4,7 +4,7 @@ import { usePreferencesStore } from '@/lib/preferences/preferencesStore'
 import { createTestRuntime } from '@test/createTestRuntime'
 import { serveEditions, TODAY } from '@test/factories/editions'
 import { advanceTime, renderApp } from '@test/renderApp'
-import { SETTLE_DELAY_MS } from '@test/userActions'
+import { pressControl, SETTLE_DELAY_MS } from '@test/userActions'
 
 const TAB_CASES = [
   ['morning', 'Today'],
@@ -40,4 +40,12 @@ test('Today offers the named story when its section is hidden', async () => {
   usePreferencesStore.setState({ hiddenSections: ['stock_market'] })
   await launchWithTap({ type: 'morning', editionId: TODAY, storyId: `${TODAY}-05` })
   expect(screen.getByText('Headline 5')).toBeOnTheScreen()
+})
+
+test('a tap closes the sheet of the tab that it leaves', async () => {
+  await renderApp(runtime, '/profile')
+  await pressControl(/nickname/)
+  act(() => runtime.services.push.fireTap({ type: 'morning', editionId: TODAY }))
+  await advanceTime(SETTLE_DELAY_MS)
+  expect(screen.queryByRole('heading', { name: 'Change nickname' })).toBeNull()
 })

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react'
-import { Keyboard } from 'react-native'
 
 import { NicknameField } from '@/components/account/NicknameField'
 import { Button } from '@/components/ui/Button'
@@ -25,12 +24,6 @@ export function NicknameStep({ onDone }: { onDone: () => void }): ReactElement {
   })
   const { onboarding, recovery } = strings.account
 
-  function openRecovery(): void {
-    // A sheet does not move above a keyboard that a field outside it opened.
-    Keyboard.dismiss()
-    setIsRecoveryOpen(true)
-  }
-
   return (
     <StepLayout {...onboarding.nickname} onContinue={form.submit} isBusy={form.isSubmitting}>
       <NicknameField form={form} />
@@ -38,7 +31,7 @@ export function NicknameStep({ onDone }: { onDone: () => void }): ReactElement {
         variant="text"
         icon="key-outline"
         label={recovery.open}
-        onPress={openRecovery}
+        onPress={() => setIsRecoveryOpen(true)}
         style={{ marginTop: 'auto' }}
       />
       <Sheet

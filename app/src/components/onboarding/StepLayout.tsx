@@ -6,6 +6,7 @@ import { AppLogo } from '@/components/ui/AppLogo'
 import { Button } from '@/components/ui/Button'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
+import { useAnnouncement } from '@/lib/accessibility/useAnnouncement'
 import { useServices } from '@/lib/runtime/useRuntime'
 import { spacing } from '@/theme'
 
@@ -33,8 +34,7 @@ export function StepLayout({
   const { height } = useWindowDimensions()
   const isCompact = height / accessibility.getFontScale() < MIN_REGULAR_HEIGHT
   const scrollViewRef = useRef<ScrollView>(null)
-
-  useEffect(() => accessibility.announce(title), [accessibility, title])
+  useAnnouncement(title)
 
   const revealField = useCallback(() => {
     if (Keyboard.isVisible()) scrollViewRef.current?.scrollToEnd()

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 
 import { strings } from '@/i18n'
-import { getErrorMessage } from '@/lib/network/getErrorMessage'
 
-import { Banner } from './Banner'
 import { Button } from './Button'
+import { ErrorBanner } from './ErrorBanner'
 import { Sheet } from './Sheet'
 import { Text } from './Text'
 
@@ -31,9 +30,7 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps}>
       <Text color="textSecondary">{message}</Text>
-      {error && (
-        <Banner tone="warning" icon="alert-circle-outline" message={getErrorMessage(error)} />
-      )}
+      {error && <ErrorBanner error={error} />}
       <Button variant="destructive" label={confirmLabel} onPress={onConfirm} isBusy={isBusy} />
       <Button variant="outline" label={strings.common.cancel} onPress={sheetProps.onClose} />
     </Sheet>

@@ -1,64 +1,54 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet'
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { useNavigation } from 'expo-router'
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { strings } from '@/i18n'
 import { useAndroidBack } from '@/lib/navigation/useAndroidBack'
-import { radii, spacing, useColors } from '@/theme'
+import { spacing } from '@/theme'
 
 import { IconButton } from './IconButton'
 import { trackOpenSheet } from './openSheetStore'
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts'
 import { Text } from './Text'
 
 export const IsInSheetContext = createContext(false)
 
-type Props = {
-  isOpen: boolean
-  /** Called when the reader closes the sheet. It must set isOpen to false. */
+type ModalProps = {
+  /** Called when the reader closes the sheet or leaves its screen. It must set isOpen to false. */
   onClose: () => void
   title: string
   /** Rendered in a portal above the navigator, so route hooks do not work inside. */
   children: ReactNode
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
-  )
-}
-
-export function Sheet({ isOpen, onClose, title, children }: Props): ReactElement {
-  const colors = useColors()
+/** After this unmounts, the library keeps its last render on screen until it has slid away. */
+function SheetModal({ onClose, title, children }: ModalProps): ReactElement {
   const insets = useSafeAreaInsets()
+  const navigation = useNavigation()
   const modalRef = useRef<BottomSheetModal>(null)
-  const isPresentedRef = useRef(false)
-  useAndroidBack(isOpen, onClose)
+  useAndroidBack(true, onClose)
+  useEffect(() => trackOpenSheet(), [])
+
+  // A notification or a link can open another screen beneath the sheet.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose])
 
   useEffect(() => {
-    if (!isOpen) return
-    isPresentedRef.current = true
-    modalRef.current?.present()
-    return trackOpenSheet()
-  }, [isOpen])
-
-  useEffect(() => {
-    if (isOpen || !isPresentedRef.current) return
-    isPresentedRef.current = false
+    const modal = modalRef.current
+    // A sheet does not move above a keyboard that a field outside it opened.
     Keyboard.dismiss()
-    modalRef.current?.dismiss()
-  }, [isOpen])
+    modal?.present()
+    return () => {
+      Keyboard.dismiss()
+      modal?.dismiss()
+    }
+  }, [])
 
   function handleDismiss(): void {
-    // A dismissal that isOpen caused must not call onClose: another sheet may be open by now.
-    if (!isPresentedRef.current) return
-    isPresentedRef.current = false
-    onClose()
+    // After unmounting, onClose could close a sheet that has opened since.
+    const isMounted = modalRef.current !== null
+    if (isMounted) onClose()
   }
 
   return (
@@ -70,9 +60,9 @@ export function Sheet({ isOpen, onClose, title, children }: Props): ReactElement
       accessible={false}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.background, borderRadius: radii.floating }}
-      handleIndicatorStyle={{ backgroundColor: colors.textSecondary }}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -92,6 +82,14 @@ export function Sheet({ isOpen, onClose, title, children }: Props): ReactElement
       </BottomSheetScrollView>
     </BottomSheetModal>
   )
+}
+
+/** Each opening mounts a new modal, because one that is still closing ignores `present`. */
+export function Sheet({
+  isOpen,
+  ...modalProps
+}: ModalProps & { isOpen: boolean }): ReactElement | null {
+  return isOpen ? <SheetModal {...modalProps} /> : null
 }
 
 const styles = StyleSheet.create({

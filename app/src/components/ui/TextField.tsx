@@ -1,8 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet'
-import { type ReactElement, use, useEffect, useState } from 'react'
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native'
+import { type ReactElement, use, useState } from 'react'
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native'
 
-import { useServices } from '@/lib/runtime/useRuntime'
+import { useAnnouncement } from '@/lib/accessibility/useAnnouncement'
 import { fontFamilies, radii, sizes, spacing, useColors } from '@/theme'
 
 import { IsInSheetContext } from './Sheet'
@@ -13,28 +13,16 @@ type Props = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
   hint?: string
   /** Replaces the hint, and is announced. */
   error?: string
-  onBlur?: () => void
 }
 
-export function TextField({
-  label,
-  hint,
-  error,
-  onBlur,
-  style,
-  ...inputProps
-}: Props): ReactElement {
+export function TextField({ label, hint, error, style, ...inputProps }: Props): ReactElement {
   const colors = useColors()
-  const { accessibility } = useServices()
   const [isFocused, setIsFocused] = useState(false)
   // A sheet moves above the keyboard only for its own input component.
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput
   const validBorderColor = isFocused ? colors.brand : colors.divider
   const note = error ?? hint
-
-  useEffect(() => {
-    if (error) accessibility.announce(error)
-  }, [accessibility, error])
+  useAnnouncement(error)
 
   return (
     <View style={styles.field}>
@@ -46,12 +34,11 @@ export function TextField({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.brand}
+        // iOS takes its cursor colour from this. Android would draw an opaque selection with it.
+        selectionColor={Platform.select({ ios: colors.brand })}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false)
-          onBlur?.()
-        }}
+        onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           {

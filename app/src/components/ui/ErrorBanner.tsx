@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react'
+
+import { getErrorMessage } from '@/lib/network/getErrorMessage'
+import { useAnnouncement } from '@/lib/accessibility/useAnnouncement'
+
+import { Banner } from './Banner'
+
+/** Says why an action that the reader asked for failed. */
+export function ErrorBanner({ error }: { error: Error }): ReactElement {
+  const message = getErrorMessage(error)
+  useAnnouncement(message)
+  return <Banner tone="warning" icon="alert-circle-outline" message={message} />
+}
