@@ -1,5 +1,5 @@
-import { type NativeStackNavigationOptions, Stack } from 'expo-router'
-import { type ReactElement, useEffect } from 'react'
+import { DefaultTheme, type NativeStackNavigationOptions, Stack, ThemeProvider } from 'expo-router'
+import { type ReactElement, useEffect, useMemo } from 'react'
 
 import { startFeatures } from '@/lib/runtime/lifecycle'
 import { useRuntime } from '@/lib/runtime/useRuntime'
@@ -13,16 +13,24 @@ const MODAL_OPTIONS: NativeStackNavigationOptions = {
 
 export function RootStack(): ReactElement {
   const runtime = useRuntime()
-  const colors = useColors()
+  const { background } = useColors()
+  // The navigators draw this colour behind their screens, where a transition uncovers it.
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  )
   useEffect(() => startFeatures(runtime), [runtime])
 
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    >
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="player" options={{ ...MODAL_OPTIONS, gestureDirection: 'vertical' }} />
-      <Stack.Screen name="quizzes/[quizId]" options={{ ...MODAL_OPTIONS, gestureEnabled: false }} />
-    </Stack>
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="player" options={{ ...MODAL_OPTIONS, gestureDirection: 'vertical' }} />
+        <Stack.Screen
+          name="quizzes/[quizId]"
+          options={{ ...MODAL_OPTIONS, gestureEnabled: false }}
+        />
+      </Stack>
+    </ThemeProvider>
   )
 }
