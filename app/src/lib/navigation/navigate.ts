@@ -1,3 +1,4 @@
+/** Screens open with router.navigate, because router.push stacks two on a double tap. */
 import { router } from 'expo-router'
 
 import type { Story } from '@/api/types'
@@ -15,9 +16,9 @@ export function goToTab(path: '/' | '/voices' | '/quiz' | '/leagues' | '/profile
 }
 
 export function openStory(story: Pick<Story, 'id' | 'editionId'>): void {
-  router.push(`/editions/${story.editionId}/stories/${story.id}`)
+  router.navigate(`/editions/${story.editionId}/stories/${story.id}`)
 }
 
 export function openQuiz(quizId: string): void {
-  router.push(`/quizzes/${quizId}`)
+  router.navigate(`/quizzes/${quizId}`)
 }
