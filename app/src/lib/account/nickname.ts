@@ -7,7 +7,7 @@ import type { Runtime } from '@/lib/runtime/types'
 
 import { useAccountStore } from './accountStore'
 import { type Profile, storeProfile } from './queries'
-import { normaliseNickname } from './validation'
+import { normaliseName } from './validation'
 
 const ONBOARDING_TIMEOUT_MS = 3_000
 
@@ -30,7 +30,7 @@ export async function saveNickname(
   text: string,
   config?: AxiosRequestConfig,
 ): Promise<void> {
-  const body: Schemas['NicknameRequest'] = { nickname: normaliseNickname(text) }
+  const body: Schemas['NicknameRequest'] = { nickname: normaliseName(text) }
   pendingSaveCount += 1
   try {
     const { data: profile } = await runtime.api.put<Profile>('/users/me', body, config)
@@ -41,7 +41,7 @@ export async function saveNickname(
 }
 
 function queueNickname(text: string): void {
-  useAccountStore.setState({ nickname: normaliseNickname(text), isNicknamePending: true })
+  useAccountStore.setState({ nickname: normaliseName(text), isNicknamePending: true })
 }
 
 /** Rejects only with INVALID_NICKNAME. After any other failure the nickname is sent later. */

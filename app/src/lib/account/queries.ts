@@ -1,7 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import type { Schemas } from '@/api/types'
-import { setPersistedQueryData } from '@/lib/editions/setPersistedQueryData'
+import { setPersistedQueryData } from '@/lib/storage/setPersistedQueryData'
+import { refreshLeagues } from '@/lib/leagues/cache'
 import type { QueryDefinition } from '@/lib/network/createQueryClient'
 import type { Runtime } from '@/lib/runtime/types'
 import { useRuntime } from '@/lib/runtime/useRuntime'
@@ -34,5 +35,5 @@ export async function storeProfile({ queryClient }: Runtime, profile: Profile): 
     isNicknamePending: false,
     isNicknameRefused: false,
   })
-  void queryClient.invalidateQueries({ queryKey: ['leagues'] })
+  refreshLeagues(queryClient)
 }

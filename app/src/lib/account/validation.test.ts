@@ -1,4 +1,4 @@
-import { normaliseNickname, validateNickname, validateRecoveryCode } from './validation'
+import { normaliseName, validateNickname, validateRecoveryCode } from './validation'
 
 test.each([
   'प्रिया',
@@ -30,7 +30,7 @@ test.each(['a-b', '<b>', 'chai☕', 'a\0b', 'a\ud800', '\u093f\u093f', 'a\u202eb
 )
 
 test('trims a nickname and collapses its spaces', () => {
-  expect(normaliseNickname('  Nifty \u00a0\t Fifty\n')).toBe('Nifty Fifty')
+  expect(normaliseName('  Nifty \u00a0\t Fifty\n')).toBe('Nifty Fifty')
 })
 
 test.each([

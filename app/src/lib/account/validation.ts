@@ -11,12 +11,12 @@ const NICKNAME_PATTERN = /^(?:\p{L}[\p{M}\p{Join_Control}]*|[\p{Nd} _])+$/u
 const INVISIBLE_CHARACTER_PATTERN =
   /(?![\p{Join_Control}\p{Variation_Selector}])\p{Default_Ignorable_Code_Point}/u
 
-export function normaliseNickname(text: string): string {
+export function normaliseName(text: string): string {
   return text.normalize('NFC').trim().replace(/\s+/g, ' ')
 }
 
 export function validateNickname(text: string): string | undefined {
-  const nickname = normaliseNickname(text)
+  const nickname = normaliseName(text)
   const { length } = Array.from(nickname)
   if (length < MIN_NICKNAME_LENGTH || length > MAX_NICKNAME_LENGTH) {
     return strings.account.nickname.invalidLength(MIN_NICKNAME_LENGTH, MAX_NICKNAME_LENGTH)
