@@ -2,6 +2,7 @@ import type { Services } from '@/services'
 
 import { createPushFake } from '../push-fake'
 import { createPreviewAudioPlayer } from './audioPlayer'
+import { installPreviewClock } from './clock'
 import { createPreviewEpisodeFiles } from './episodeFiles'
 import { previewNetwork } from './network'
 import { getPreviewOptions } from './options'
@@ -23,7 +24,7 @@ export function createPreviewServices(): Services {
       getFontScale: () => getPreviewOptions().fontScale,
     },
     audioPlayer: createPreviewAudioPlayer(),
-    clock: { getNow: () => Date.now() + getPreviewOptions().clockOffsetMs },
+    clock: installPreviewClock(),
     episodeFiles: createPreviewEpisodeFiles(),
     haptics: { playSuccess: doNothing, playError: doNothing, playSelection: doNothing },
     links: {
