@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test'
 import { TODAY } from '../support/DevServer'
 import { fetchEdition, getStory, getStoryRoute } from '../support/editions'
 import { expect, test } from '../support/fixtures'
+import { launchAtCard } from '../support/launchAtCard'
 
 /** The stories and the market card. */
 const CARD_COUNT_BEFORE_END = 13
@@ -71,11 +72,7 @@ test('a swipe moves to the next card, which a restart keeps', async ({ device, p
 
 test('the list opens at the current card', async ({ device, page, server }) => {
   const story = getStory(await fetchEdition(server, TODAY), 6)
-  await device.writeStore('preferences', { readerMode: 'swipe' })
-  await device.writeStore('readingPositions', {
-    positions: [{ editionId: TODAY, cardId: story.id }],
-  })
-  await device.launch()
+  await launchAtCard(device, story.id)
 
   await page.getByRole('button', { name: 'Switch to list' }).click()
 
@@ -96,6 +93,29 @@ test('the swipe reader opens at the story that the list was scrolled to', async 
   await page.getByRole('button', { name: 'Switch to swipe cards' }).nth(1).click()
 
   await expect(page.getByRole('heading', { name: '6 of 12' })).toBeVisible()
+})
+
+test('the list opens at the same story after a restart', async ({ device, page, server }) => {
+  const story = getStory(await fetchEdition(server, TODAY), 5)
+  await device.launch()
+  await page.getByText(story.headline).evaluate((element) => element.scrollIntoView())
+  await page.waitForFunction(
+    (storyId) => localStorage.getItem('firstchai.readingPositions')?.includes(storyId),
+    story.id,
+  )
+
+  await device.launch()
+
+  await expect(page.getByText(story.headline)).toBeInViewport({ ratio: 1 })
+})
+
+test('the last card survives a change to the list and back', async ({ device, page }) => {
+  await launchAtCard(device, 'end')
+  await page.getByRole('button', { name: 'Switch to list' }).click()
+
+  await page.getByRole('button', { name: 'Switch to swipe cards' }).nth(1).click()
+
+  await expect(page.getByRole('heading', { name: 'All done' })).toBeVisible()
 })
 
 test('a shared story links to its anchor on the public page', async ({ device, page, server }) => {

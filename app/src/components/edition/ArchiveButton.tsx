@@ -9,7 +9,7 @@ export function ArchiveButton(): ReactElement {
     <IconButton
       icon="calendar-outline"
       label={strings.reading.edition.archive}
-      onPress={() => router.push('/archive')}
+      onPress={() => router.navigate('/archive')}
     />
   )
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { usePreferencesStore } from '@/lib/preferences/preferencesStore'
 import { addAttempt } from '@/lib/quiz/attemptsStore'
@@ -14,6 +14,7 @@ import { createAttempt } from '@test/factories/quizzes'
 import { createCorrection } from '@test/factories/reading'
 import { advanceTime, renderApp } from '@test/renderApp'
 import { renderEdition } from '@test/renderEdition'
+import { pressControl } from '@test/userActions'
 
 function listHeadlines() {
   return screen.getAllByText(/^Headline/).map((element) => element.props.children)
@@ -44,6 +45,28 @@ describe('stories', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Next: Product & Business' }))
 
     expect(listHeadlines()).toEqual(['Headline 3', 'Headline 4'])
+  })
+
+  test('of the selected section open first in the swipe reader', async () => {
+    await renderEdition()
+    await pressControl('Product & Business', 'radio')
+
+    await pressControl('Switch to swipe cards')
+
+    expect(listHeadlines()).toEqual(['Headline 3'])
+  })
+
+  test('open once on a double tap', async () => {
+    const { router } = await renderEdition()
+    const card = screen.getByRole('button', { name: /Headline 1/ })
+    act(() => {
+      fireEvent.press(card)
+      fireEvent.press(card)
+    })
+
+    await pressControl('Back')
+
+    expect(router.getPathname()).toBe('/')
   })
 
   test('open their source in the in-app browser', async () => {

@@ -2,19 +2,21 @@ import { type ReactElement, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
+import type { Edition, SectionId } from '@/api/types'
 import { ListenCard } from '@/components/player/ListenCard'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { useBottomInset, useContentStyle } from '@/components/ui/contentInsets'
 import { HeaderGlow } from '@/components/ui/HeaderGlow'
-import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { useRefreshControl } from '@/components/ui/useRefreshControl'
 import { strings } from '@/i18n'
 import { listStories, listVisibleSections } from '@/lib/editions/sections'
 import { usePreferencesStore } from '@/lib/preferences/preferencesStore'
-import { listSectionCards } from '@/lib/reading/cards'
+import { findCardIndex, listCards } from '@/lib/reading/cards'
 import { formatEditionLength } from '@/lib/reading/labels'
+import { findCurrentCardId, setCurrentCardId } from '@/lib/reading/positionStore'
+import { filterSections, type SectionFilter } from '@/lib/reading/sectionFilter'
 import { floatingShadow, radii, spacing } from '@/theme'
 
 import { ArchiveButton } from './ArchiveButton'
@@ -22,16 +24,17 @@ import { BackButton } from './BackButton'
 import { CaughtUp } from './CaughtUp'
 import { Disclaimer } from './Disclaimer'
 import { EditionHeader } from './EditionHeader'
-import { SectionBar, type SectionFilter } from './SectionBar'
+import { ReaderModeButton } from './ReaderModeButton'
+import { SectionBar } from './SectionBar'
 import { SectionCards } from './SectionCards'
 import type { ReaderProps } from './types'
 import { useListScroll } from './useListScroll'
 
-type Props = ReaderProps & {
-  initialCardId: string | undefined
-  onRefresh: () => Promise<unknown>
-  /** `cardId` is the card that the reader has scrolled to, or undefined at the top. */
-  onSwitchMode: (cardId: string | undefined) => void
+/** Undefined for the first card, so that the list opens with its header visible. */
+function findInitialCardId(edition: Edition, hiddenSections: SectionId[]): string | undefined {
+  const cards = listCards(edition, hiddenSections)
+  const index = findCardIndex(edition, cards, findCurrentCardId(edition.id))
+  return index === 0 ? undefined : cards[index]?.id
 }
 
 export function EditionList({
@@ -39,41 +42,30 @@ export function EditionList({
   isPushed,
   notices,
   offer,
-  initialCardId,
   onRefresh,
-  onSwitchMode,
-}: Props): ReactElement {
+}: ReaderProps): ReactElement {
   const hiddenSections = usePreferencesStore((preferences) => preferences.hiddenSections)
   const [filter, setFilter] = useState<SectionFilter>('all')
-  const { scrollRef, headerVisibility, ...scroll } = useListScroll(initialCardId)
+  const visibleSections = listVisibleSections(edition, hiddenSections)
+  const { appliedFilter, sections, nextSection, cardIds } = filterSections(visibleSections, filter)
+
+  const { scrollRef, headerVisibility, ...scroll } = useListScroll({
+    cardIds,
+    initialCardId: findInitialCardId(edition, hiddenSections),
+    onScrollToCard: (cardId) => setCurrentCardId(edition.id, cardId),
+  })
   const glowStyle = useAnimatedStyle(() => ({ opacity: headerVisibility.get() }))
   const contentStyle = useContentStyle()
   const bottomInset = useBottomInset()
   const refreshControl = useRefreshControl(onRefresh)
-
-  const visibleSections = listVisibleSections(edition, hiddenSections)
-  const selectedSection = visibleSections.find((section) => section.id === filter)
-  const shownSections = selectedSection ? [selectedSection] : visibleSections
-  const nextSection =
-    selectedSection && visibleSections[visibleSections.indexOf(selectedSection) + 1]
+  const modeButton = <ReaderModeButton targetMode="swipe" />
 
   function changeFilter(newFilter: SectionFilter): void {
+    const [firstCardId] = filterSections(visibleSections, newFilter).cardIds
+    if (firstCardId !== undefined) setCurrentCardId(edition.id, firstCardId)
     setFilter(newFilter)
     scroll.scrollToFirstCard()
   }
-
-  function switchMode(): void {
-    const cardIds = shownSections.flatMap(listSectionCards).map((card) => card.id)
-    onSwitchMode(scroll.isHeaderHidden ? scroll.findTopCardId(cardIds) : undefined)
-  }
-
-  const modeButton = (
-    <IconButton
-      icon="albums-outline"
-      label={strings.reading.edition.showCards}
-      onPress={switchMode}
-    />
-  )
 
   return (
     <Screen>
@@ -98,19 +90,19 @@ export function EditionList({
           {notices}
           <ListenCard
             edition={edition}
-            subtitle={formatEditionLength(edition, listStories(visibleSections))}
+            subtitle={formatEditionLength(listStories(visibleSections))}
           />
         </View>
         <SectionBar
           sectionIds={visibleSections.map((section) => section.id)}
-          filter={selectedSection?.id ?? 'all'}
+          filter={appliedFilter}
           onFilterChange={changeFilter}
           isStuck={scroll.isHeaderHidden}
           leading={isPushed && <BackButton />}
           trailing={modeButton}
         />
         <View style={contentStyle}>
-          {shownSections.map((section) => (
+          {sections.map((section) => (
             <SectionCards
               // A new filter remounts the cards, so that each reports its layout again.
               key={`${filter}/${section.id}`}

@@ -5,9 +5,8 @@ import type { SectionId } from '@/api/types'
 import { Chip } from '@/components/ui/Chip'
 import { EdgeFade } from '@/components/ui/EdgeFade'
 import { strings } from '@/i18n'
+import type { SectionFilter } from '@/lib/reading/sectionFilter'
 import { spacing, useColors } from '@/theme'
-
-export type SectionFilter = SectionId | 'all'
 
 const FILTER_LABELS = { all: strings.reading.edition.allSections, ...strings.common.sectionTitles }
 

@@ -11,4 +11,5 @@ export type ReaderProps = {
   notices: ReactNode
   /** A banner that stays on screen however far the reader has scrolled. */
   offer?: ReactNode
+  onRefresh: () => Promise<unknown>
 }

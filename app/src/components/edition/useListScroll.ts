@@ -12,6 +12,14 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated'
 /** A card with less than this much left on screen has been read. */
 const MIN_VISIBLE_CARD_HEIGHT = 120
 
+type Options = {
+  /** The rendered cards, from top to bottom. */
+  cardIds: string[]
+  /** Read on the first render only. Undefined starts the list at its header. */
+  initialCardId: string | undefined
+  onScrollToCard: (cardId: string) => void
+}
+
 type ListScroll = {
   scrollRef: RefObject<ScrollView | null>
   /** 1 at the top, falling to 0 as the header scrolls away. */
@@ -20,15 +28,13 @@ type ListScroll = {
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void
   handleHeaderLayout: (event: LayoutChangeEvent) => void
   handleCardLayout: (cardId: string, layout: LayoutRectangle) => void
-  /** Leaves the list alone while its header is showing. */
+  /** Does nothing while the header is visible. */
   scrollToFirstCard: () => void
-  findTopCardId: (cardIds: string[]) => string | undefined
 }
 
-/** Maps between the list's scroll offset and its cards, and starts it at `initialCardId`. */
-export function useListScroll(initialCardId: string | undefined): ListScroll {
+/** Maps between the list's scroll offset and its cards. */
+export function useListScroll({ cardIds, initialCardId, onScrollToCard }: Options): ListScroll {
   const scrollRef = useRef<ScrollView>(null)
-  const offsetRef = useRef(0)
   const headerHeightRef = useRef(0)
   const cardLayoutsRef = useRef(new Map<string, LayoutRectangle>())
   const pendingCardIdRef = useRef(initialCardId)
@@ -52,6 +58,18 @@ export function useListScroll(initialCardId: string | undefined): ListScroll {
     [scrollToPendingCard],
   )
 
+  function findCardIdAtOffset(event: NativeScrollEvent): string | undefined {
+    const { contentOffset, contentSize, layoutMeasurement } = event
+    // The last card is too short to reach the top of the screen.
+    const isAtBottom = contentSize.height - contentOffset.y - layoutMeasurement.height < 1
+    if (isAtBottom) return cardIds.at(-1)
+    const threshold = contentOffset.y - headerHeightRef.current + MIN_VISIBLE_CARD_HEIGHT
+    return cardIds.find((cardId) => {
+      const layout = cardLayoutsRef.current.get(cardId)
+      return layout !== undefined && layout.y + layout.height > threshold
+    })
+  }
+
   return {
     scrollRef,
     headerVisibility,
@@ -61,24 +79,18 @@ export function useListScroll(initialCardId: string | undefined): ListScroll {
       headerHeightRef.current = event.nativeEvent.layout.height
       scrollToPendingCard()
     },
-    handleScroll(event) {
-      offsetRef.current = event.nativeEvent.contentOffset.y
-      const visibleHeight = headerHeightRef.current - offsetRef.current
+    handleScroll({ nativeEvent }) {
+      const visibleHeight = headerHeightRef.current - nativeEvent.contentOffset.y
       // Offsets are rounded to device pixels, so less than one point counts as hidden.
       const isHidden = visibleHeight < 1
       headerVisibility.set(isHidden ? 0 : Math.min(visibleHeight / headerHeightRef.current, 1))
       setIsHeaderHidden(isHidden)
+      const cardId = findCardIdAtOffset(nativeEvent)
+      if (cardId !== undefined) onScrollToCard(cardId)
     },
     scrollToFirstCard() {
       if (isHeaderHidden)
         scrollRef.current?.scrollTo({ y: headerHeightRef.current, animated: false })
-    },
-    findTopCardId(cardIds) {
-      const threshold = offsetRef.current - headerHeightRef.current + MIN_VISIBLE_CARD_HEIGHT
-      return cardIds.find((cardId) => {
-        const layout = cardLayoutsRef.current.get(cardId)
-        return layout !== undefined && layout.y + layout.height > threshold
-      })
     },
   }
 }

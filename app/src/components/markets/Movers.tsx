@@ -33,7 +33,6 @@ export function Movers({ edition }: { edition: Edition }): ReactElement {
           options={MARKET_OPTIONS}
           value={market}
           onChange={setMarket}
-          trackFill="cardMuted"
           style={styles.control}
         />
       </View>

@@ -52,6 +52,27 @@ describe('entry points', () => {
     expect(await screen.findByText('Audio is on its way')).toBeOnTheScreen()
   })
 
+  test('audio that is attached later appears without a refresh', async () => {
+    serveEditions(runtime.server, [createEdition(TODAY, { audio: null })])
+    await renderApp(runtime)
+    await screen.findByText('Audio is on its way')
+    serveEditions(runtime.server)
+
+    await advanceTime(61_000)
+
+    expect(screen.getByText('Listen in 7 min')).toBeOnTheScreen()
+  })
+
+  test('the swipe reader’s header plays the episode', async () => {
+    usePreferencesStore.setState({ readerMode: 'swipe' })
+    await renderApp(runtime)
+    await screen.findByText('Headline 1')
+
+    await pressControl('Listen')
+
+    expect(audioPlayer.getLastSession().options.uri).toBe(createEdition().audio.url)
+  })
+
   test('"Listen from here" shows audible time and plays from the story', async () => {
     usePreferencesStore.setState({ hiddenSections: ['ai_tech'] })
     await renderApp(runtime, `/editions/${TODAY}/stories/${TODAY}-04`)

@@ -12,7 +12,7 @@ export function SavedStoriesRow(): ReactElement {
       icon="bookmark-outline"
       title={strings.reading.saved.title}
       value={savedCount > 0 ? String(savedCount) : undefined}
-      onPress={() => router.push('/saved')}
+      onPress={() => router.navigate('/saved')}
     />
   )
 }

@@ -26,9 +26,10 @@ type Props = {
   pageUrl: string
   /** False while the card is moving, when a press belongs to a swipe. */
   isSettled: () => boolean
+  onRefresh: () => Promise<unknown>
 }
 
-export function StorySwipeCard({ story, pageUrl, isSettled }: Props): ReactElement {
+export function StorySwipeCard({ story, pageUrl, isSettled, onRefresh }: Props): ReactElement {
   const openLink = useOpenLink('inAppBrowser')
   const isNarrow = useIsNarrow()
   const isCompact = useWindowDimensions().height < MIN_LARGE_TYPE_HEIGHT || isNarrow
@@ -41,7 +42,7 @@ export function StorySwipeCard({ story, pageUrl, isSettled }: Props): ReactEleme
     />
   )
   return (
-    <SwipeCard footer={!isNarrow && sourceButton}>
+    <SwipeCard footer={!isNarrow && sourceButton} onRefresh={onRefresh}>
       <View style={styles.topLine}>
         <StoryOverline story={story} style={styles.overline} />
         <BookmarkButton story={story} pageUrl={pageUrl} />

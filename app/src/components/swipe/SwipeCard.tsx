@@ -3,18 +3,22 @@ import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { EdgeFade } from '@/components/ui/EdgeFade'
+import { useRefreshControl } from '@/components/ui/useRefreshControl'
 import { floatingShadow, radii, spacing, useColors } from '@/theme'
 
 const PADDING = 20
 
 type Props = {
-  /** Stays in place while the body scrolls. */
+  /** Fixed below the scrolling body. */
   footer?: ReactNode
+  /** Called when the body is pulled down. */
+  onRefresh: () => Promise<unknown>
   children: ReactNode
 }
 
-export function SwipeCard({ footer, children }: Props): ReactElement {
+export function SwipeCard({ footer, onRefresh, children }: Props): ReactElement {
   const colors = useColors()
+  const refreshControl = useRefreshControl(onRefresh)
   return (
     <View role="article" style={[styles.shadow, { backgroundColor: colors.card }]}>
       <LinearGradient
@@ -24,7 +28,7 @@ export function SwipeCard({ footer, children }: Props): ReactElement {
       >
         <View style={styles.body}>
           <ScrollView
-            alwaysBounceVertical={false}
+            refreshControl={refreshControl}
             persistentScrollbar
             contentContainerStyle={styles.content}
           >

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
@@ -7,6 +7,7 @@ import { setCurrentCardId } from '@/lib/reading/positionStore'
 import { TODAY, YESTERDAY } from '@test/factories/editions'
 import { advanceTime, quitApp, renderApp } from '@test/renderApp'
 import { renderEdition } from '@test/renderEdition'
+import { pressControl } from '@test/userActions'
 
 beforeEach(() => {
   usePreferencesStore.setState({ readerMode: 'swipe' })
@@ -19,10 +20,6 @@ async function dragCard(translationX, finalState = State.END) {
     { state: finalState, translationX, velocityX: 0 },
   ])
   await advanceTime()
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
 }
 
 /** Fails when more than one card is exposed to screen readers. */
@@ -50,7 +47,7 @@ test('the previous button goes back one card', async () => {
   setCurrentCardId(TODAY, `${TODAY}-03`)
   await renderEdition()
 
-  pressButton('Previous card')
+  await pressControl('Previous card')
 
   expectCurrentHeadline('Headline 2')
 })
@@ -58,7 +55,7 @@ test('the previous button goes back one card', async () => {
 test('a change of card is announced', async () => {
   const { services } = await renderEdition()
 
-  pressButton('Next card')
+  await pressControl('Next card')
 
   expect(services.accessibility.announce).toHaveBeenCalledWith('2 of 6. Headline 2')
 })
@@ -76,7 +73,7 @@ test('the last card offers the quiz', async () => {
   setCurrentCardId(TODAY, `${TODAY}-06`)
   await renderEdition()
 
-  pressButton('Next card')
+  await pressControl('Next card')
 
   expect(screen.getByRole('button', { name: 'Take the quiz' })).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Next card' })).toBeDisabled()
@@ -85,7 +82,7 @@ test('the last card offers the quiz', async () => {
 describe('the position', () => {
   test('survives a restart', async () => {
     const runtime = await renderEdition()
-    pressButton('Next card')
+    await pressControl('Next card')
 
     await renderApp(await quitApp(runtime))
 
@@ -94,10 +91,10 @@ describe('the position', () => {
 
   test('survives a change of mode', async () => {
     await renderEdition()
-    pressButton('Next card')
+    await pressControl('Next card')
 
-    pressButton('Switch to list')
-    pressButton('Switch to swipe cards')
+    await pressControl('Switch to list')
+    await pressControl('Switch to swipe cards')
 
     expectCurrentHeadline('Headline 2')
   })

@@ -5,12 +5,12 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { CaughtUp } from '@/components/edition/CaughtUp'
 import { Disclaimer } from '@/components/edition/Disclaimer'
 import { EditionHeader } from '@/components/edition/EditionHeader'
+import { ReaderModeButton } from '@/components/edition/ReaderModeButton'
 import type { ReaderProps } from '@/components/edition/types'
 import { MarketOverview } from '@/components/markets/MarketOverview'
 import { ListenButton } from '@/components/player/ListenButton'
 import { Button } from '@/components/ui/Button'
 import { useBottomInset } from '@/components/ui/contentInsets'
-import { IconButton } from '@/components/ui/IconButton'
 import { Screen } from '@/components/ui/Screen'
 import { strings } from '@/i18n'
 import { usePreferencesStore } from '@/lib/preferences/preferencesStore'
@@ -25,18 +25,13 @@ import { StorySwipeCard } from './StorySwipeCard'
 import { SwipeCard } from './SwipeCard'
 import { SwipeProgress } from './SwipeProgress'
 
-type Props = ReaderProps & {
-  /** `cardId` is the current card, or undefined on the first. */
-  onSwitchMode: (cardId: string | undefined) => void
-}
-
 export function SwipeReader({
   edition,
   isPushed,
   notices,
   offer,
-  onSwitchMode,
-}: Props): ReactElement {
+  onRefresh,
+}: ReaderProps): ReactElement {
   const { accessibility } = useServices()
   const bottomInset = useBottomInset()
   const hiddenSections = usePreferencesStore((preferences) => preferences.hiddenSections)
@@ -54,22 +49,29 @@ export function SwipeReader({
   function renderCard(card: ReaderCard, isSettled: () => boolean): ReactElement {
     switch (card.kind) {
       case 'story':
-        return <StorySwipeCard story={card.story} pageUrl={edition.pageUrl} isSettled={isSettled} />
+        return (
+          <StorySwipeCard
+            story={card.story}
+            pageUrl={edition.pageUrl}
+            isSettled={isSettled}
+            onRefresh={onRefresh}
+          />
+        )
       case 'markets':
         return (
-          <SwipeCard>
+          <SwipeCard onRefresh={onRefresh}>
             <MarketOverview edition={edition} section={card.section} isInsideCard />
           </SwipeCard>
         )
       case 'end':
         return (
-          <SwipeCard>
+          <SwipeCard onRefresh={onRefresh}>
             <CaughtUp edition={edition} />
             {!isPushed && (
               <Button
                 variant="text"
                 label={strings.reading.caughtUp.browseArchive}
-                onPress={() => router.push('/archive')}
+                onPress={() => router.navigate('/archive')}
               />
             )}
             <Disclaimer />
@@ -92,11 +94,7 @@ export function SwipeReader({
             compactTitle={formatCardPosition(cards, index)}
           >
             <ListenButton edition={edition} />
-            <IconButton
-              icon="list-outline"
-              label={strings.reading.edition.showList}
-              onPress={() => onSwitchMode(index === 0 ? undefined : cards[index]?.id)}
-            />
+            <ReaderModeButton targetMode="list" />
           </EditionHeader>
           {offer}
           {notices}

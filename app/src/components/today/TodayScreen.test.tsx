@@ -32,9 +32,10 @@ function deferLatestEdition(server) {
   }
 }
 
-async function leaveAndReturn(absenceMs) {
+/** Returns the app to the foreground after `durationMs`. */
+async function backgroundApp(durationMs) {
   act(() => focusManager.setFocused(false))
-  jest.setSystemTime(Date.now() + absenceMs)
+  jest.setSystemTime(Date.now() + durationMs)
   act(() => focusManager.setFocused(true))
   await advanceTime(RETRY_DELAY_MS)
 }
@@ -91,7 +92,7 @@ describe('with a stored edition', () => {
     const { server } = await launchWithEdition(TODAY)
     server.onGet('/editions/latest').timeout()
 
-    await leaveAndReturn(MINUTE_MS)
+    await backgroundApp(MINUTE_MS)
 
     expect(screen.getByText('Couldn’t refresh. Last updated 7:12 am IST.')).toBeOnTheScreen()
     expect(screen.getByText('Headline 1')).toBeOnTheScreen()
@@ -101,7 +102,7 @@ describe('with a stored edition', () => {
     const { server } = await launchWithEdition(TODAY)
     serveEditions(server, [createEditionWithFirstStory({ corrections: [createCorrection()] })])
 
-    await leaveAndReturn(MINUTE_MS)
+    await backgroundApp(MINUTE_MS)
 
     expect(screen.getByText('Corrected')).toBeOnTheScreen()
   })
@@ -127,7 +128,7 @@ describe('without an edition for today', () => {
     const { server } = await launchWithEdition(YESTERDAY)
     server.onGet('/editions/latest').networkError()
 
-    await leaveAndReturn(MINUTE_MS)
+    await backgroundApp(MINUTE_MS)
 
     expect(screen.queryByText(LATE_MESSAGE)).toBeNull()
   })
@@ -169,23 +170,24 @@ describe('a newer edition', () => {
   test.each([
     [29, 'Yesterday’s brief'],
     [30, 'Today’s brief'],
-  ])('after an absence of %d minutes leaves "%s" showing', async (minutes, expectedTitle) => {
+  ])('after %d minutes in the background leaves "%s" showing', async (minutes, expectedTitle) => {
     const { server } = await launchWithEdition(YESTERDAY)
     serveEditions(server)
 
-    await leaveAndReturn(minutes * MINUTE_MS)
+    await backgroundApp(minutes * MINUTE_MS)
 
     expectTitle(expectedTitle)
   })
 
-  test('is adopted on pull to refresh', async () => {
+  test.each(['list', 'swipe'])('is adopted on pull to refresh in %s mode', async (readerMode) => {
+    usePreferencesStore.setState({ readerMode })
     const { server } = await launchWithEdition(YESTERDAY)
     serveEditions(server)
 
-    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh')
+    fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[0], 'refresh')
     await advanceTime(RETRY_DELAY_MS)
 
-    expectTitle('Today’s brief')
+    expect(screen.getByText('Friday, 8 January')).toBeOnTheScreen()
   })
 
   test('is adopted on a notification tap', async () => {

@@ -1,7 +1,9 @@
 import type { Schemas } from '@/api/types'
 
+import { formatCount } from './formatCount'
+
 function formatStoryCount(count: number): string {
-  return count === 1 ? '1 story' : `${count} stories`
+  return formatCount(count, 'story', 'stories')
 }
 
 export const reading = {
@@ -28,8 +30,6 @@ export const reading = {
     sections: 'Sections',
     allSections: 'All',
     nextSection: (section: string): string => `Next: ${section}`,
-    lengthWithAudio: (storyCount: number, minutes: number): string =>
-      `${formatStoryCount(storyCount)}, or read in ${minutes}`,
     length: (storyCount: number, minutes: number): string =>
       `${formatStoryCount(storyCount)}, ${minutes} min read`,
     marketsOnly: 'Market closes and movers',

@@ -9,7 +9,7 @@ import type { Clock, Unsubscribe } from '@/services/types'
 
 import { pinEdition, resetTodayStore, useTodayStore } from './todayStore'
 
-const LONG_ABSENCE_MS = 30 * 60_000
+const BACKGROUND_TIMEOUT_MS = 30 * 60_000
 
 /** Follows the latest edition for one revalidation, unless a touch pins the shown one first. */
 export async function adoptLatestEdition(runtime: Runtime): Promise<void> {
@@ -22,10 +22,11 @@ export async function adoptLatestEdition(runtime: Runtime): Promise<void> {
   if (latestId !== undefined) pinEdition(latestId)
 }
 
-function onReturnAfterLongAbsence(clock: Clock, listener: () => void): Unsubscribe {
+function onForegroundAfterTimeout(clock: Clock, listener: () => void): Unsubscribe {
   let blurTime: number | null = null
   return focusManager.subscribe((isFocused) => {
-    if (isFocused && blurTime !== null && clock.getNow() - blurTime >= LONG_ABSENCE_MS) listener()
+    if (isFocused && blurTime !== null && clock.getNow() - blurTime >= BACKGROUND_TIMEOUT_MS)
+      listener()
     blurTime = isFocused ? null : clock.getNow()
   })
 }
@@ -41,7 +42,7 @@ export function startEditionAdoption(runtime: Runtime): Unsubscribe {
   const adoptEdition = (): void => void adoptLatestEdition(runtime)
   adoptEdition()
   return combineUnsubscribes([
-    onReturnAfterLongAbsence(runtime.services.clock, adoptEdition),
+    onForegroundAfterTimeout(runtime.services.clock, adoptEdition),
     onNotificationForOtherEdition(adoptEdition),
     resetTodayStore,
   ])

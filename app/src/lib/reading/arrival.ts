@@ -3,7 +3,7 @@ import { getIstDate, getIstTimestamp, type IsoDate } from '@/lib/time/ist'
 /** HH:mm in IST. */
 export const PUBLICATION_DEADLINE = '07:00'
 
-export type ArrivalStatus = 'published' | 'due' | 'late' | 'unknown'
+type ArrivalStatus = 'published' | 'due' | 'late' | 'unknown'
 
 type ArrivalInputs = {
   now: number

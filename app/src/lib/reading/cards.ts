@@ -1,7 +1,7 @@
 import type { Edition, Section, SectionId, Story } from '@/api/types'
 import { listVisibleSections } from '@/lib/editions/sections'
 
-export type SectionCard =
+type SectionCard =
   { kind: 'story'; id: string; story: Story } | { kind: 'markets'; id: 'markets'; section: Section }
 
 export type ReaderCard = SectionCard | { kind: 'end'; id: 'end' }

@@ -1,4 +1,4 @@
-import { createEdition, createStory, TODAY, YESTERDAY } from '@test/factories/editions'
+import { createStory, TODAY, YESTERDAY } from '@test/factories/editions'
 
 import { formatEditionDate, formatEditionLength, formatEditionTitle } from './labels'
 
@@ -17,15 +17,9 @@ test('formatEditionDate gives the year of a date in another year', () => {
 test('formatEditionLength rounds the reading time up', () => {
   const stories = [createStory(1, { summary: 'word '.repeat(400) }), createStory(2)]
 
-  expect(formatEditionLength(createEdition(), stories)).toBe('2 stories, or read in 3')
-})
-
-test('formatEditionLength does not refer to missing audio', () => {
-  const edition = createEdition(TODAY, { audio: null })
-
-  expect(formatEditionLength(edition, [createStory(1)])).toBe('1 story, 1 min read')
+  expect(formatEditionLength(stories)).toBe('2 stories, 3 min read')
 })
 
 test('formatEditionLength describes an edition with no visible story', () => {
-  expect(formatEditionLength(createEdition(), [])).toBe('Market closes and movers')
+  expect(formatEditionLength([])).toBe('Market closes and movers')
 })

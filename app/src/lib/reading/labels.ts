@@ -1,4 +1,4 @@
-import type { Edition, Story } from '@/api/types'
+import type { Story } from '@/api/types'
 import { strings } from '@/i18n'
 import { formatLongDate, formatShortDate } from '@/lib/time/format'
 import { addToDate, formatDate, type IsoDate } from '@/lib/time/ist'
@@ -27,15 +27,14 @@ export function formatEditionTitle(date: IsoDate, today: IsoDate): string {
   return strings.reading.edition.weekdayTitle(formatDate(date, 'dddd'))
 }
 
-/** "12 stories, or read in 5" */
-export function formatEditionLength(edition: Edition, visibleStories: Story[]): string {
-  const { length, lengthWithAudio, marketsOnly } = strings.reading.edition
+/** "12 stories, 5 min read" */
+export function formatEditionLength(visibleStories: Story[]): string {
+  const { length, marketsOnly } = strings.reading.edition
   if (visibleStories.length === 0) return marketsOnly
   const words = visibleStories.flatMap(({ headline, summary, takeaway }) =>
     `${headline} ${summary} ${takeaway}`.split(/\s+/),
   )
-  const formatLength = edition.audio ? lengthWithAudio : length
-  return formatLength(visibleStories.length, Math.ceil(words.length / WORDS_PER_MINUTE))
+  return length(visibleStories.length, Math.ceil(words.length / WORDS_PER_MINUTE))
 }
 
 /** "3 of 12". Only stories are numbered, so the total agrees with the list's story count. */

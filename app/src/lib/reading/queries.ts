@@ -2,18 +2,23 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import type { Edition } from '@/api/types'
 import { defineEditionQuery, defineLatestEditionIdQuery } from '@/lib/editions/queries'
+import { findCachedEpisode } from '@/lib/episodes/episode'
 import { useRuntime } from '@/lib/runtime/useRuntime'
 import type { IsoDate } from '@/lib/time/ist'
 import { useToday } from '@/lib/time/useClock'
 
 const POLL_INTERVAL_MS = 60_000
 
-/** Polls while the app is in the foreground and today's edition is missing. */
+/** Polls while the app is in the foreground and today's edition or its audio is missing. */
 export function usePolledLatestIdQuery(): UseQueryResult<IsoDate> {
+  const runtime = useRuntime()
   const today = useToday()
   return useQuery({
-    ...defineLatestEditionIdQuery(useRuntime()),
-    refetchInterval: ({ state }) => (state.data && state.data >= today ? false : POLL_INTERVAL_MS),
+    ...defineLatestEditionIdQuery(runtime),
+    refetchInterval({ state: { data: latestId } }) {
+      const isPublished = latestId !== undefined && latestId >= today
+      return isPublished && findCachedEpisode(runtime, latestId) ? false : POLL_INTERVAL_MS
+    },
   })
 }
 
