@@ -3,15 +3,13 @@ import { once } from 'node:events'
 import { mkdirSync, openSync } from 'node:fs'
 import { type AddressInfo, createServer } from 'node:net'
 import path from 'node:path'
-import { setTimeout as sleep } from 'node:timers/promises'
 
-import { spawnDevServer } from '../../dev/scripts/processes'
+import { spawnDevServer, waitForServer } from '../../dev/scripts/processes'
 
 export const TODAY = '2027-01-08'
 export const NOW = '2027-01-08T07:12:00+05:30'
 
 const LOG_DIRECTORY = path.resolve(__dirname, '../.output/logs')
-const READY_POLL_INTERVAL_MS = 250
 
 type RequestOptions = { body?: unknown; headers?: Record<string, string> }
 
@@ -44,10 +42,8 @@ export class DevServer {
       { PORT: String(port), PUBLIC_BASE_URL: url },
       openSync(logPath, 'w'),
     )
-    while (!(await fetch(`${url}/dev/ready`).catch(() => null))?.ok) {
-      if (child.exitCode !== null) throw new Error(`The dev server exited; see ${logPath}`)
-      await sleep(READY_POLL_INTERVAL_MS)
-    }
+    const isReady = await waitForServer(child, `${url}/dev/ready`)
+    if (!isReady) throw new Error(`The dev server exited; see ${logPath}`)
     return new DevServer(url, child)
   }
 

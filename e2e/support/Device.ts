@@ -12,6 +12,7 @@ export class Device {
   private readonly id = randomUUID()
   private nickname = ''
   private options: PreviewOptions = {}
+  private syncedServerTime: string | null = null
 
   private constructor(
     readonly page: Page,
@@ -50,7 +51,10 @@ export class Device {
     await this.page.goto(process.env.PREVIEW_URL + route)
   }
 
+  /** The server's clock is frozen, so copying the same time again would move this one backwards. */
   async syncClock(): Promise<void> {
+    if (this.syncedServerTime === this.server.now) return
+    this.syncedServerTime = this.server.now
     await this.setOptions({ clockOffsetMs: Date.parse(this.server.now) - Date.now() })
   }
 

@@ -37,15 +37,20 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
 export async function captureScreen(device: Device, name: string): Promise<void> {
   const { page } = device
   const session = await page.context().newCDPSession(page)
+  const sheets = await page.getByRole('dialog').elementHandles()
   for (const variant of VARIANTS) {
     await device.setOptions({ fontScale: variant.fontScale })
     await scaleText(page, variant.fontScale)
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets })
+    // A sheet reads the top inset only when the viewport's height changes.
+    if (sheets.length > 0) await page.waitForTimeout(SETTLE_DELAY_MS)
     await page.setViewportSize(variant.size)
     await page.emulateMedia({ colorScheme: variant.colorScheme })
     // A phone reports a new font scale as a change of dimensions.
     await page.evaluate(() => window.visualViewport?.dispatchEvent(new Event('resize')))
     await page.waitForTimeout(SETTLE_DELAY_MS)
+    // A sheet that was closing is detached by now, which rejects.
+    await Promise.allSettled(sheets.map((sheet) => sheet.waitForElementState('stable')))
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}.${variant.name}.png`) })
   }
 }
