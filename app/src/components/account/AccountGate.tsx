@@ -4,6 +4,7 @@ import { Onboarding } from '@/components/onboarding/Onboarding'
 import { trackAccountErrors } from '@/lib/account/accountErrors'
 import { useAccountStore } from '@/lib/account/accountStore'
 import { trackRequests } from '@/lib/account/requestSuspension'
+import { useDeferredLink } from '@/lib/navigation/useDeferredLink'
 import { combineUnsubscribes } from '@/lib/runtime/combineUnsubscribes'
 import { useRuntime } from '@/lib/runtime/useRuntime'
 
@@ -15,6 +16,7 @@ export function AccountGate({ children }: { children: ReactNode }): ReactElement
   const { api } = useRuntime()
   const isOnboarded = useAccountStore((account) => account.isOnboarded)
   const isRevoked = useAccountStore((account) => account.isRevoked)
+  useDeferredLink(isOnboarded && !isRevoked)
 
   // A layout effect runs before the effects in which children send their first requests.
   useLayoutEffect(() => combineUnsubscribes([trackAccountErrors(api), trackRequests(api)]), [api])
