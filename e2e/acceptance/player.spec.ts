@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test'
 
-import type { AudioEpisode } from '../../app/src/api/types'
+import type { AudioEpisode, Story } from '../../app/src/api/types'
 import type { DevServer } from '../support/DevServer'
+import { fetchEdition, getStory, getStoryRoute } from '../support/editions'
+import { openConsole } from '../support/editorConsole'
 import { expect, test } from '../support/fixtures'
 import {
   getAudioTime,
@@ -12,11 +14,23 @@ import {
   waitForAudioTime,
 } from '../support/player'
 
+const YESTERDAY = '2027-01-07'
+const RENDERING_TIMEOUT_MS = 180_000
+
 async function fetchLatestEpisode(server: DevServer): Promise<AudioEpisode> {
   return (await server.sendRequest('GET', '/editions/latest')).audio
 }
 
-function listFileNames(page: Page): Promise<string[]> {
+async function correctHeadline(editorPage: Page, server: DevServer, story: Story): Promise<void> {
+  await openConsole(editorPage, server, getStoryRoute(story))
+  await editorPage.getByLabel('Headline').fill(`Update: ${story.headline}`)
+  await editorPage.getByLabel('Note to readers').fill('We have rewritten the headline.')
+  await editorPage.getByRole('button', { name: 'Publish correction' }).click()
+  await expect(editorPage.getByRole('status')).toContainText('Correction published')
+}
+
+async function listFileNames(page: Page): Promise<string[]> {
+  await page.waitForFunction(() => window.previewServices !== undefined)
   return page.evaluate(() => window.previewServices.episodeFiles.listFileNames())
 }
 
@@ -103,20 +117,27 @@ test('position and speed survive a restart', async ({ device, page }) => {
   await expect(page.locator('audio')).toHaveJSProperty('playbackRate', 1.5)
 })
 
-test('on Wi-Fi, audio with a new id replaces the download', async ({ device, page, server }) => {
-  const edition = await server.sendRequest('GET', '/editions/latest')
+test('on Wi-Fi, the audio of a correction replaces the download', async ({
+  context,
+  device,
+  page,
+  server,
+}) => {
+  test.slow()
+  // Other tests expect today's edition to keep its text.
+  await server.setClock(`${YESTERDAY}T09:00:00+05:30`)
+  const story = getStory(await fetchEdition(server, YESTERDAY), -1)
+  const originalEpisode = await fetchLatestEpisode(server)
   await device.setOptions({ isWifi: true })
   await device.launch()
-  await expect(getDownloadToggle(page)).toBeChecked()
-  expect(await listFileNames(page)).toEqual([`${edition.audioId}.mp3`])
+  await expect.poll(() => listFileNames(page)).toEqual([`${originalEpisode.id}.mp3`])
 
-  const audio = { ...edition.audio, id: `${edition.id}-ffffffffffff` }
-  await page.route(`${server.url}/editions/{latest,${edition.id}}`, (route) =>
-    route.fulfill({ json: { ...edition, audioId: audio.id, audio } }),
-  )
-  // Reconnecting refreshes the edition.
-  await device.setAirplaneMode(true)
-  await device.setAirplaneMode(false)
+  await correctHeadline(await context.newPage(), server, story)
+  await expect
+    .poll(async () => (await fetchLatestEpisode(server)).id, { timeout: RENDERING_TIMEOUT_MS })
+    .not.toBe(originalEpisode.id)
+  await device.launch()
 
-  await expect.poll(() => listFileNames(page)).toEqual([`${audio.id}.mp3`])
+  const correctedEpisode = await fetchLatestEpisode(server)
+  await expect.poll(() => listFileNames(page)).toEqual([`${correctedEpisode.id}.mp3`])
 })

@@ -68,6 +68,19 @@ test('refetches only an edition whose revision changed', async () => {
   ])
 })
 
+test('refetches a revised edition after the phone’s clock is set back', async () => {
+  await syncRecentEditions(runtime)
+  runtime.server.onGet('/editions').reply(200, [createEditionSummary(TODAY, { revision: '1' })])
+
+  jest.setSystemTime(Date.now() - 60_000)
+
+  expect(await listSyncRequests()).toEqual([
+    '/editions',
+    `/editions/${TODAY}`,
+    `/quizzes/quiz-${TODAY}`,
+  ])
+})
+
 test('retries only the edition that failed in the previous sync', async () => {
   runtime.server.onGet(`/editions/${YESTERDAY}`).networkError()
   await Promise.all([syncRecentEditions(runtime), jest.advanceTimersByTimeAsync(5_000)])

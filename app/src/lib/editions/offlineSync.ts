@@ -2,6 +2,7 @@
 import { noop } from '@tanstack/react-query'
 
 import type { EditionSummary } from '@/api/types'
+import { refetchQuery } from '@/lib/network/refetchQuery'
 import { defineQuizQuery, QUIZ_KEY_PREFIX } from '@/lib/quiz/queries'
 import type { Runtime } from '@/lib/runtime/types'
 import { setPersistedQueryData } from '@/lib/storage/setPersistedQueryData'
@@ -23,9 +24,8 @@ async function fetchIfRevised(
   const { queryClient } = runtime
   const revisionKey = [REVISION_KEY_PREFIX, id]
   if (queryClient.getQueryData(revisionKey) === revision) return
-  await queryClient.query({ ...defineEditionQuery(runtime, id), staleTime: 0 })
-  if (quizId !== null)
-    await queryClient.query({ ...defineQuizQuery(runtime, quizId), staleTime: 0 })
+  await refetchQuery(queryClient, defineEditionQuery(runtime, id))
+  if (quizId !== null) await refetchQuery(queryClient, defineQuizQuery(runtime, quizId))
   setPersistedQueryData(queryClient, revisionKey, revision)
 }
 
@@ -49,9 +49,7 @@ export async function syncRecentEditions(runtime: Runtime): Promise<void> {
   const { queryClient } = runtime
   // On a slow connection, nothing else competes with the request that draws Today.
   await queryClient.query(defineLatestEditionIdQuery(runtime)).catch(noop)
-  const summaries = await queryClient
-    .query({ ...defineRecentEditionsQuery(runtime), staleTime: 0 })
-    .catch(noop)
+  const summaries = await refetchQuery(queryClient, defineRecentEditionsQuery(runtime)).catch(noop)
   if (!summaries) return
   await Promise.allSettled(summaries.map((summary) => fetchIfRevised(runtime, summary)))
   removeOlderQueries(runtime, summaries)

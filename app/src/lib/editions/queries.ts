@@ -8,7 +8,6 @@ import { useRuntime } from '@/lib/runtime/useRuntime'
 import { setPersistedQueryData } from '@/lib/storage/setPersistedQueryData'
 import type { IsoDate } from '@/lib/time/ist'
 
-
 export const EDITION_KEY_PREFIX = 'edition'
 
 const LATEST_CHECK_TIME_KEY = ['latestEditionCheckTime']

@@ -2,6 +2,7 @@
 import { focusManager, noop } from '@tanstack/react-query'
 
 import { defineLatestEditionIdQuery } from '@/lib/editions/queries'
+import { refetchQuery } from '@/lib/network/refetchQuery'
 import { combineUnsubscribes } from '@/lib/runtime/combineUnsubscribes'
 import type { Runtime } from '@/lib/runtime/types'
 import type { IsoDate } from '@/lib/time/ist'
@@ -17,7 +18,7 @@ export async function adoptLatestEdition(runtime: Runtime): Promise<void> {
   const latestIdQuery = defineLatestEditionIdQuery(runtime)
   useTodayStore.setState({ pinnedEditionId: null })
   // Today shows a failure from the query's own state.
-  await queryClient.query({ ...latestIdQuery, staleTime: 0 }).catch(noop)
+  await refetchQuery(queryClient, latestIdQuery).catch(noop)
   const latestId = queryClient.getQueryData<IsoDate>(latestIdQuery.queryKey)
   if (latestId !== undefined) pinEdition(latestId)
 }

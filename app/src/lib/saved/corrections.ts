@@ -7,6 +7,7 @@ import {
   defineMonthEditionsQuery,
   EDITION_KEY_PREFIX,
 } from '@/lib/editions/queries'
+import { refetchQuery } from '@/lib/network/refetchQuery'
 import type { Runtime } from '@/lib/runtime/types'
 import { useRuntime } from '@/lib/runtime/useRuntime'
 import { formatDate, type IsoDate } from '@/lib/time/ist'
@@ -29,18 +30,14 @@ async function fetchCorrectedEditions(runtime: Runtime): Promise<IsoDate[]> {
   const savedIds = useSavedStore.getState().entries.map(({ story }) => story.editionId)
   const months = [...new Set(savedIds.map((id) => formatDate(id, 'YYYY-MM')))]
   const summaries = await Promise.all(
-    months.map((month) =>
-      queryClient.query({ ...defineMonthEditionsQuery(runtime, month), staleTime: 0 }),
-    ),
+    months.map((month) => refetchQuery(queryClient, defineMonthEditionsQuery(runtime, month))),
   )
   const correctedIds = summaries
     .flat()
     .filter(({ id, status }) => status === 'corrected' && savedIds.includes(id))
     .map(({ id }) => id)
   await Promise.all(
-    correctedIds.map((id) =>
-      queryClient.query({ ...defineEditionQuery(runtime, id), staleTime: 0 }),
-    ),
+    correctedIds.map((id) => refetchQuery(queryClient, defineEditionQuery(runtime, id))),
   )
   return correctedIds
 }
