@@ -1,12 +1,23 @@
 """JSON logs on standard error, for structlog and the standard logging module alike."""
 
 import logging
+import re
 
 import structlog
-from structlog.typing import Processor
+from structlog.typing import EventDict, Processor
 
-# These libraries log request URLs, which hold the Telegram bot token and APNs device tokens.
-URL_LOGGER_NAMES = ("httpx2", "httpcore2")
+# At the INFO level, the HTTP libraries log request URLs, which hold the Telegram bot token and
+# APNs device tokens. Alembic logs its own set-up at the start of every command.
+WARNING_LEVEL_LOGGER_NAMES = ("httpx2", "httpcore2", "alembic")
+# The DETAIL line of a PostgreSQL error quotes the values of the row.
+DATABASE_DETAIL_PATTERN = re.compile(r"(?<=DETAIL:  ).*")
+
+
+def _redact_row_values(logger: object, method_name: str, event: EventDict) -> EventDict:
+    return {
+        key: DATABASE_DETAIL_PATTERN.sub("[redacted]", value) if isinstance(value, str) else value
+        for key, value in event.items()
+    }
 
 
 def configure_logging() -> None:
@@ -26,10 +37,12 @@ def configure_logging() -> None:
             processors=[
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                 structlog.processors.format_exc_info,
+                _redact_row_values,
                 structlog.processors.JSONRenderer(default=str),
             ],
         )
     )
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
-    for logger_name in URL_LOGGER_NAMES:
+    logging.captureWarnings(True)
+    for logger_name in WARNING_LEVEL_LOGGER_NAMES:
         logging.getLogger(logger_name).setLevel(logging.WARNING)
