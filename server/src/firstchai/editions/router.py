@@ -5,7 +5,12 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query, Request, Response
 from pydantic import TypeAdapter
 
-from firstchai.api.dependencies import ContentCacheDependency, RuntimeDependency
+from firstchai.api.dependencies import (
+    ContentCacheDependency,
+    RuntimeDependency,
+    get_content_cache,
+    get_runtime,
+)
 from firstchai.clock import get_ist_date
 from firstchai.editions.responses import build_edition_response, list_edition_summaries
 from firstchai.editions.schemas import EditionResponse, EditionSummaryResponse
@@ -19,9 +24,9 @@ router = APIRouter(prefix="/editions", tags=["editions"])
 
 
 @router.get("/latest", response_model=EditionResponse)
-async def read_latest_edition(
-    request: Request, runtime: RuntimeDependency, cache: ContentCacheDependency
-) -> Response:
+async def read_latest_edition(request: Request) -> Response:
+    # Resolving these as dependencies would be a third of the cost of this, the busiest route.
+    runtime, cache = await get_runtime(request), await get_content_cache(request)
     today = get_ist_date(runtime.clock.get_now())
 
     def render_body() -> str:
