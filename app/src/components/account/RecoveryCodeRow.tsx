@@ -19,12 +19,14 @@ export function RecoveryCodeRow(): ReactElement {
   const labels = strings.account.recoveryCode
 
   function openSheet(): void {
-    if (!mutation.isPending) mutation.reset()
+    if (mutation.isError) mutation.reset()
     setIsOpen(true)
   }
 
-  function closeSheet(): void {
+  // Any other way of closing the sheet may be a stray touch, so it keeps the code.
+  function confirmSaved(): void {
     setIsOpen(false)
+    mutation.reset()
   }
 
   function issueCode(): void {
@@ -40,9 +42,9 @@ export function RecoveryCodeRow(): ReactElement {
         subtitle={hasCode ? labels.exists : labels.offer}
         onPress={openSheet}
       />
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={labels.title}>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={labels.title}>
         {mutation.isSuccess ? (
-          <IssuedRecoveryCode code={mutation.data} onDone={closeSheet} />
+          <IssuedRecoveryCode code={mutation.data} onDone={confirmSaved} />
         ) : (
           <>
             <Text color="textSecondary">{labels.explanation}</Text>

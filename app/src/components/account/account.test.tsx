@@ -81,7 +81,7 @@ describe('INVALID_NICKNAME from any request', () => {
     expect(listener).toHaveBeenCalledTimes(1)
   })
 
-  test('can be put off', async () => {
+  test('can be dismissed', async () => {
     await pressControl('Close')
     expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen()
   })
@@ -103,7 +103,13 @@ describe('the recovery code', () => {
     expect(runtime.services.sharing.copyText).toHaveBeenCalledWith(CODE)
   })
 
-  test('gives way to an offer to replace it when the sheet is reopened', async () => {
+  test('is shown again when the sheet was closed without confirmation', async () => {
+    await pressControl('Close')
+    await pressControl('Recovery code')
+    expect(screen.getByText(/ABCD/)).toBeOnTheScreen()
+  })
+
+  test('is replaced by the offer of a new one after confirmation', async () => {
     await pressControl('I’ve saved it')
     await pressControl('Recovery code')
     expect(screen.queryByText(/ABCD/)).toBeNull()
@@ -163,6 +169,14 @@ describe('deleting data', () => {
     await pressControl('Delete everything')
     expect(screen.getByText(/We can’t reach First Chai/)).toBeOnTheScreen()
     expect(await readStorageAfterQuit()).toContain('early_bird')
+  })
+
+  test('announces a failure to screen readers', async () => {
+    runtime.server.onDelete('/users/me').networkError()
+    await pressControl('Delete everything')
+    expect(runtime.services.accessibility.announce).toHaveBeenLastCalledWith(
+      'We can’t reach First Chai. Check your connection and try again.',
+    )
   })
 
   test('resumes requests after a failure', async () => {
