@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, message, children }: Props): ReactElem
       <Text role="heading" variant="sectionTitle" isCentered>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered>
+      <Text color="textSecondary" isCentered style={styles.message}>
         {message}
       </Text>
       <View style={styles.actions}>{children}</View>
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.pill,
   },
+  message: { maxWidth: 300 },
   actions: { gap: spacing.sm, minWidth: 200, maxWidth: '100%', marginTop: spacing.md },
 })

@@ -13,8 +13,8 @@ export const account = {
       message: 'Pick at least one. You can change this later in Settings.',
     },
     sectionDescriptions: {
-      ai_tech: 'Models, chips and the rules around them',
-      product_business: 'Startups and deals, in India and worldwide',
+      ai_tech: 'Models, chips and regulation',
+      product_business: 'Startups and deals, here and abroad',
       stock_market: 'Sensex, Nifty, US closes and why',
     } satisfies Record<SectionId, string>,
     reminder: {

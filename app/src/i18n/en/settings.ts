@@ -10,7 +10,7 @@ export const settings = {
   channels: {
     title: 'Podcast and messages',
     loadFailed: 'These links didn’t load',
-    retry: 'Check your connection, then tap to try again',
+    retry: 'Tap to try again',
     podcast: 'Podcast',
     applePodcasts: 'Apple Podcasts',
     spotify: 'Spotify',

@@ -15,13 +15,13 @@ export function serialiseClockTime({ hour, minute, period }: ClockTime): string 
   return `${String(hourOfDay).padStart(2, '0')}:${minute}`
 }
 
-/** "7:30 am" */
+/** "7:30 am", with a no-break space. */
 export function formatClockTime(time: string): string {
   const { hour, minute, period } = parseClockTime(time)
-  return `${hour}:${minute} ${strings.notifications.time[period]}`
+  return `${hour}:${minute}\u00a0${strings.notifications.time[period]}`
 }
 
 /** "7:30 am IST" */
 export function formatZonedTime(time: string): string {
-  return `${formatClockTime(time)} ${strings.notifications.time.zone}`
+  return `${formatClockTime(time)}\u00a0${strings.notifications.time.zone}`
 }
