@@ -1,7 +1,7 @@
 import type { Unsubscribe } from './types'
 
-export type MorningData = { type: 'morning'; editionId: string; storyId?: string }
-export type TeaserData = { type: 'teaser'; editionId: string }
+type MorningData = { type: 'morning'; editionId: string; storyId?: string }
+type TeaserData = { type: 'teaser'; editionId: string }
 
 /** The payload of a notification, whether the server sent it or the app scheduled it. */
 export type NotificationData = MorningData | TeaserData

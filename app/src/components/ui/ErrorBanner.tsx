@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { getErrorMessage } from '@/lib/network/getErrorMessage'
 import { useAnnouncement } from '@/lib/accessibility/useAnnouncement'
+import { getErrorMessage } from '@/lib/network/getErrorMessage'
 
 import { Banner } from './Banner'
 

@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import type { Schemas } from '@/api/types'
-import { setPersistedQueryData } from '@/lib/storage/setPersistedQueryData'
 import { refreshLeagues } from '@/lib/leagues/cache'
 import type { QueryDefinition } from '@/lib/network/createQueryClient'
 import type { Runtime } from '@/lib/runtime/types'
 import { useRuntime } from '@/lib/runtime/useRuntime'
+import { setPersistedQueryData } from '@/lib/storage/setPersistedQueryData'
 
 import { useAccountStore } from './accountStore'
 

@@ -3,6 +3,7 @@ import { syncDownloads } from '@/lib/downloads/sync'
 import { syncRecentEditions } from '@/lib/editions/offlineSync'
 import { defineLatestEditionIdQuery } from '@/lib/editions/queries'
 import { findCachedEpisode } from '@/lib/episodes/episode'
+import { refetchQuery } from '@/lib/network/refetchQuery'
 import { flushAttemptQueue } from '@/lib/quiz/queue'
 import { restoreLocalData } from '@/lib/runtime/lifecycle'
 import type { Runtime } from '@/lib/runtime/types'
@@ -14,7 +15,7 @@ async function fetchLatestEdition(runtime: Runtime): Promise<void> {
   const query = defineLatestEditionIdQuery(runtime)
   // A retry that was waiting when the app left the foreground stays paused until it returns.
   await runtime.queryClient.cancelQueries({ queryKey: query.queryKey, fetchStatus: 'paused' })
-  await runtime.queryClient.query({ ...query, staleTime: 0, retry: false })
+  await refetchQuery(runtime.queryClient, { ...query, retry: false })
 }
 
 /**

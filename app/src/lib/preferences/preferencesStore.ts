@@ -2,7 +2,7 @@ import type { SectionId } from '@/api/types'
 import { createPersistedStore } from '@/lib/storage/createPersistedStore'
 import type { ThemePreference } from '@/services/types'
 
-export type Preferences = {
+type Preferences = {
   hiddenSections: SectionId[]
   readerMode: 'list' | 'swipe'
   /** HH:mm in IST. */
