@@ -25,6 +25,10 @@ afterEach(() => {
   jest.mocked(Math.random).mockRestore()
 })
 
+function getReadyStates() {
+  return sockets.map(({ readyState }) => readyState)
+}
+
 function measureRetryDelayMs() {
   const startTime = Date.now()
   sockets.at(-1).close(1006)
@@ -99,18 +103,37 @@ test('the ready frame resets the retry delay', () => {
 test('replaces a connection that is not ready within 10 s', () => {
   jest.advanceTimersByTime(11_000)
 
-  expect(sockets.map(({ readyState }) => readyState)).toEqual([
-    WebSocket.CLOSED,
-    WebSocket.CONNECTING,
-  ])
+  expect(getReadyStates()).toEqual([WebSocket.CLOSED, WebSocket.CONNECTING])
 })
 
-test('keeps a ready connection that is idle', () => {
-  sockets[0].receiveFrame('ready')
+describe('a ready connection', () => {
+  beforeEach(() => sockets[0].receiveFrame('ready'))
 
-  jest.advanceTimersByTime(600_000)
+  test('is replaced after 30 s without a frame', () => {
+    jest.advanceTimersByTime(30_000)
 
-  expect(sockets).toHaveLength(1)
+    expect(getReadyStates()).toEqual([WebSocket.CLOSED, WebSocket.CONNECTING])
+  })
+
+  test('is kept while frames arrive', () => {
+    jest.advanceTimersByTime(29_000)
+    sockets[0].receiveFrame('changed')
+    jest.advanceTimersByTime(29_000)
+
+    expect(sockets).toHaveLength(1)
+  })
+
+  test('stays live while its replacement connects', () => {
+    jest.advanceTimersByTime(39_000)
+
+    expect(listeners.onLiveChange).toHaveBeenLastCalledWith(true)
+  })
+
+  test('stops being live when its replacement times out', () => {
+    jest.advanceTimersByTime(40_000)
+
+    expect(listeners.onLiveChange).toHaveBeenLastCalledWith(false)
+  })
 })
 
 test('reconnects when the device id cannot be read', async () => {
@@ -131,7 +154,7 @@ describe.each([
 
     jest.advanceTimersByTime(60_000)
 
-    expect(sockets.map(({ readyState }) => readyState)).toEqual([WebSocket.CLOSED])
+    expect(getReadyStates()).toEqual([WebSocket.CLOSED])
   })
 
   test('returning reconnects without a delay', () => {

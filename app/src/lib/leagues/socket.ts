@@ -5,6 +5,8 @@ import { combineUnsubscribes } from '@/lib/runtime/combineUnsubscribes'
 import type { Unsubscribe } from '@/services/types'
 
 const READY_TIMEOUT_MS = 10_000
+// A mobile network can drop a connection without a close event, and scripts cannot see pings.
+const IDLE_TIMEOUT_MS = 30_000
 const INITIAL_RETRY_DELAY_MS = 1_000
 const MAX_RETRY_DELAY_MS = 30_000
 // 4401: the device id is invalid. 4404: the device's user is not a member.
@@ -15,6 +17,7 @@ type Endpoint = { url: string; getDeviceId: () => Promise<string> }
 type ConnectionListeners = {
   onReady: () => void
   onChange: () => void
+  onIdle: () => void
   onFailure: () => void
   onRefusal: () => void
 }
@@ -39,7 +42,7 @@ function openConnection(
   listeners: ConnectionListeners,
 ): () => void {
   const socket = new WebSocket(url)
-  const readyTimeout = setTimeout(listeners.onFailure, READY_TIMEOUT_MS)
+  let frameTimeout = setTimeout(listeners.onFailure, READY_TIMEOUT_MS)
 
   async function sendDeviceId(): Promise<void> {
     const deviceId = await getDeviceId()
@@ -49,11 +52,11 @@ function openConnection(
   socket.onopen = () => sendDeviceId().catch(() => socket.close())
   socket.onmessage = ({ data }) => {
     const frameType = parseFrameType(data)
-    if (frameType === 'changed') listeners.onChange()
-    if (frameType === 'ready') {
-      clearTimeout(readyTimeout)
-      listeners.onReady()
-    }
+    if (frameType !== 'ready' && frameType !== 'changed') return
+    clearTimeout(frameTimeout)
+    frameTimeout = setTimeout(listeners.onIdle, IDLE_TIMEOUT_MS)
+    if (frameType === 'ready') listeners.onReady()
+    else listeners.onChange()
   }
   socket.onclose = ({ code }) => {
     if (REFUSAL_CLOSE_CODES.includes(code)) listeners.onRefusal()
@@ -61,7 +64,7 @@ function openConnection(
   }
 
   return () => {
-    clearTimeout(readyTimeout)
+    clearTimeout(frameTimeout)
     socket.onopen = socket.onmessage = socket.onclose = null
     socket.close()
   }
@@ -89,11 +92,12 @@ export function watchLeague(
     onLiveChange(false)
   }
 
-  function reconnect(): void {
-    disconnect()
-    if (!focusManager.isFocused() || !onlineManager.isOnline()) return
+  /** An idle connection counts as live until its replacement fails. */
+  function replaceConnection(): void {
+    closeConnection?.()
     closeConnection = openConnection(endpoint, {
       onChange: onStale,
+      onIdle: replaceConnection,
       onReady() {
         failureCount = 0
         onLiveChange(true)
@@ -109,6 +113,11 @@ export function watchLeague(
         onStale()
       },
     })
+  }
+
+  function reconnect(): void {
+    disconnect()
+    if (focusManager.isFocused() && onlineManager.isOnline()) replaceConnection()
   }
 
   const stopWatching = combineUnsubscribes([
