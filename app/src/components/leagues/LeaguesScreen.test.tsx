@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createTestRuntime } from '@test/createTestRuntime'
 import { createLeague, createLeagueSummary, LEAGUE_URL } from '@test/factories/leagues'
@@ -27,6 +27,17 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: /^Product team\./ })).toHaveAccessibleName(
       'Product team. You’re 2nd today. 2 of 3 have played. filter_kaapi leads with 5/5',
     )
+  })
+
+  test('a double tap opens the league once', async () => {
+    const { router } = await renderLeagues([createLeagueSummary()])
+    const card = screen.getByRole('button', { name: /^Product team\./ })
+    fireEvent.press(card)
+    fireEvent.press(card)
+
+    await pressControl('Back')
+
+    expect(router.getPathname()).toBe('/leagues')
   })
 
   test('offers the quiz until the reader has a rank', async () => {

@@ -99,7 +99,6 @@ export function MemberList({ ranking, query }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Without flexGrow, the empty state stays above the keyboard.
-  content: { flexGrow: 0, gap: 0 },
+  content: { gap: 0 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
 })

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { KeyboardAvoidingView } from 'react-native'
 
 import { NavigationHeader } from '@/components/ui/NavigationHeader'
 import { Screen } from '@/components/ui/Screen'
@@ -15,7 +16,9 @@ export function MembersScreen({ leagueId }: { leagueId: string }): ReactElement 
     <Screen>
       <NavigationHeader title={strings.leagues.members.title} />
       {query.data ? (
-        <MemberList ranking={query.data} query={query} />
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <MemberList ranking={query.data} query={query} />
+        </KeyboardAvoidingView>
       ) : (
         <ScreenScrollView>
           <RankingPlaceholder query={query} />

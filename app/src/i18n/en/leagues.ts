@@ -99,7 +99,7 @@ export const leagues = {
     notPlayed: 'not played',
     score: (score: number, max: number): string => `${score}/${max}`,
     spokenScore: (score: number, max: number, seconds: number): string =>
-      `${score} out of ${max} in ${seconds} seconds`,
+      `${score} out of ${max} in ${formatCount(seconds, 'second')}`,
     seconds: (count: number): string => `${count} s`,
     minutes: (count: number): string => `${count} min`,
     points: (count: number): string => formatCount(count, 'pt'),

@@ -1,10 +1,10 @@
 import { strings } from '@/i18n'
-import { normaliseNickname } from '@/lib/account/validation'
+import { normaliseName } from '@/lib/account/validation'
 
 import type { Ranking, RankingEntry } from './types'
 
 function getSearchKey(text: string): string {
-  return normaliseNickname(text.replace(/_/g, ' ')).toLowerCase()
+  return normaliseName(text.replace(/_/g, ' ')).toLowerCase()
 }
 
 export function isOwnLeague({ league, userId }: Ranking): boolean {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 
 export function openLeague(leagueId: string): void {
-  router.push(`/leagues/${leagueId}`)
+  router.navigate(`/leagues/${leagueId}`)
 }
 
 export function openMembers(leagueId: string): void {
-  router.push(`/leagues/${leagueId}/members`)
+  router.navigate(`/leagues/${leagueId}/members`)
 }

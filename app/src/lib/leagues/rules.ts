@@ -1,6 +1,6 @@
 /** These rules mirror the server's leagues package. Only the server checks for profanity. */
 import { strings } from '@/i18n'
-import { normaliseNickname } from '@/lib/account/validation'
+import { normaliseName } from '@/lib/account/validation'
 
 export const MAX_MEMBER_COUNT = 300
 
@@ -15,7 +15,7 @@ export function isLeagueId(text: string): boolean {
 }
 
 export function validateLeagueName(text: string): string | undefined {
-  const { length } = Array.from(normaliseNickname(text))
+  const { length } = Array.from(normaliseName(text))
   if (length >= MIN_NAME_LENGTH && length <= MAX_NAME_LENGTH) return undefined
   return strings.leagues.name.invalidLength(MIN_NAME_LENGTH, MAX_NAME_LENGTH)
 }
