@@ -1,7 +1,7 @@
 import { createProfile } from './account'
 import { TODAY } from './editions'
 
-export const CORRECT_ANSWERS = [0, 1, 2, 3, 0]
+const CORRECT_ANSWERS = [0, 1, 2, 3, 0]
 
 /** Has "Question text 1" to "Question text 5", each with "Option A" to "Option D". */
 export function createQuiz(date = TODAY, { voidIndex = -1 } = {}) {

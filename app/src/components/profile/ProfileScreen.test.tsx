@@ -5,7 +5,8 @@ import { createProfile, serveNicknameChanges } from '@test/factories/account'
 import { YESTERDAY } from '@test/factories/editions'
 import { createCountedAttempt } from '@test/factories/quizzes'
 import { quitApp } from '@test/renderApp'
-import { createQuizRuntime, pressButton, renderLoadedApp } from '@test/renderQuiz'
+import { createQuizRuntime, renderLoadedApp } from '@test/renderQuiz'
+import { pressControl } from '@test/userActions'
 
 const PROFILE = createProfile({
   streak: { current: 3, best: 6 },
@@ -59,7 +60,7 @@ test('shows earned badges with their date and locked ones with their progress', 
 test('a badge opens its requirement', async () => {
   await renderProfile()
 
-  await pressButton(/^Perfect week/)
+  await pressControl(/^Perfect week/)
 
   expect(screen.getByText('Score five out of five, seven days running.')).toBeOnTheScreen()
 })
@@ -67,7 +68,7 @@ test('a badge opens its requirement', async () => {
 test('without badges, the prompt leads to the quiz', async () => {
   const { router } = await renderProfile(createProfile())
 
-  await pressButton('Go to the quiz')
+  await pressControl('Go to the quiz')
 
   expect(router.getPathname()).toBe('/quiz')
 })
@@ -76,9 +77,9 @@ test('shows a changed nickname', async () => {
   const { server } = await renderProfile()
   serveNicknameChanges(server)
 
-  await pressButton('Change nickname')
+  await pressControl('Change nickname')
   fireEvent.changeText(screen.getByLabelText('Nickname'), 'night_owl')
-  await pressButton('Save nickname')
+  await pressControl('Save nickname')
 
   expect(screen.getByRole('heading', { name: 'night_owl' })).toBeOnTheScreen()
 })

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { FadeIn, FadeInRight } from 'react-native-reanimated'
 
@@ -8,17 +8,18 @@ import { PressableScale } from '@/components/ui/PressableScale'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
+import { useAnnouncement } from '@/lib/accessibility/useAnnouncement'
 import { useIsScreenReaderEnabled } from '@/lib/accessibility/useIsScreenReaderEnabled'
 import { useIsNarrow } from '@/lib/layout/useIsNarrow'
 import { getOptionOutcome, getOutcome, type Outcome } from '@/lib/quiz/rules'
 import type { Attempt, Question, Quiz } from '@/lib/quiz/types'
 import { useAnswerHandler } from '@/lib/quiz/useAnswerHandler'
 import { useIsQuizOpen } from '@/lib/quiz/useIsQuizOpen'
-import { useServices } from '@/lib/runtime/useRuntime'
 import { durationsMs, spacing, type TextVariant } from '@/theme'
 
 import { AnswerOption, getOptionLabel } from './AnswerOption'
 import { PracticeTag } from './PracticeTag'
+import { useScrollToOption } from './useScrollToOption'
 
 const REVEAL_DURATIONS_MS: Record<Outcome, number> = { correct: 1_200, void: 1_200, wrong: 2_400 }
 const MAX_LENGTH_AT_HEADLINE_SIZE = 70
@@ -32,19 +33,32 @@ function useQuestionVariant({ text }: Question): TextVariant {
   return isNarrow || text.length > MAX_LENGTH_AT_HEADLINE_SIZE ? 'sectionTitle' : 'headline'
 }
 
+/** A tap during the entrance was aimed at the previous screen, so it must not answer. */
+function useIsEntering(): boolean {
+  const [isEntering, setIsEntering] = useState(true)
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsEntering(false), durationsMs.transition)
+    return () => clearTimeout(timeout)
+  }, [])
+  return isEntering
+}
+
 type Props = { quiz: Quiz; attempt: Attempt; question: Question; onNext: () => void }
 
 export function QuestionView({ quiz, attempt, question, onNext }: Props): ReactElement {
-  const { accessibility } = useServices()
   const isScreenReaderEnabled = useIsScreenReaderEnabled()
   const isOpen = useIsQuizOpen(attempt.date)
+  const isEntering = useIsEntering()
   const questionVariant = useQuestionVariant(question)
   const chooseOption = useAnswerHandler(quiz, attempt, question)
   const answer = attempt.answers[quiz.questions.indexOf(question)]
   const outcome = answer === undefined ? null : getOutcome(question, answer)
+  const { scrollViewProps, setOptionLayout } = useScrollToOption(
+    outcome === 'wrong' ? question.correctIndex : answer,
+  )
   const labels = strings.quiz.question
 
-  useEffect(() => accessibility.announce(question.text), [accessibility, question.text])
+  useAnnouncement(question.text)
 
   useEffect(() => {
     if (!outcome || isScreenReaderEnabled) return
@@ -53,7 +67,7 @@ export function QuestionView({ quiz, attempt, question, onNext }: Props): ReactE
   }, [isScreenReaderEnabled, onNext, outcome])
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView {...scrollViewProps}>
       <Animated.View entering={FadeInRight.duration(durationsMs.transition)} style={styles.content}>
         <View style={styles.overline}>
           <Text variant="label" color="brand">
@@ -71,8 +85,9 @@ export function QuestionView({ quiz, attempt, question, onNext }: Props): ReactE
             <PressableScale
               key={index}
               aria-label={getOptionLabel(text, optionOutcome)}
-              disabled={outcome !== null}
+              disabled={isEntering || outcome !== null}
               onPress={() => chooseOption(index)}
+              onLayout={(event) => setOptionLayout(index, event.nativeEvent.layout)}
             >
               <AnswerOption text={text} index={index} outcome={optionOutcome} />
             </PressableScale>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { addAttempt } from '@/lib/quiz/attemptsStore'
 import { createProfile } from '@test/factories/account'
@@ -9,7 +9,8 @@ import {
   createQuiz,
   createResultHandler,
 } from '@test/factories/quizzes'
-import { createQuizRuntime, pressButton, renderLoadedApp } from '@test/renderQuiz'
+import { createQuizRuntime, renderLoadedApp } from '@test/renderQuiz'
+import { pressControl } from '@test/userActions'
 
 const PLAYED_PROFILE = createProfile({ recentAttempts: [createCountedAttempt()] })
 
@@ -26,11 +27,32 @@ test('offers today’s quiz with the current streak', async () => {
   expect(screen.getByRole('heading', { name: '6-day streak' })).toBeOnTheScreen()
 })
 
+test('a double tap on Start opens one quiz', async () => {
+  const router = await renderLoadedApp(createQuizRuntime(), '/quiz')
+  const startButton = screen.getByRole('button', { name: 'Start the quiz' })
+  fireEvent.press(startButton)
+  fireEvent.press(startButton)
+
+  await pressControl('Close')
+
+  expect(router.getPathname()).toBe('/quiz')
+})
+
+test('offline, it dates a streak that may have lapsed', async () => {
+  const recentAttempts = [createCountedAttempt({ date: '2027-01-06' })]
+  const profile = createProfile({ streak: { current: 6, best: 6 }, recentAttempts })
+  const { services } = await renderQuizTab({ profile })
+
+  await act(async () => services.network.setState({ isConnected: false }))
+
+  expect(screen.getByText(/^It was 6 days on Wed 6 Jan/)).toBeOnTheScreen()
+})
+
 test('resumes an unfinished attempt', async () => {
   addAttempt(createAttempt({ status: 'playing', answers: [0, 1] }))
   await renderQuizTab()
 
-  await pressButton('Resume the quiz')
+  await pressControl('Resume the quiz')
 
   expect(screen.getByRole('heading', { name: 'Question 3 of 5' })).toBeOnTheScreen()
 })
@@ -87,7 +109,7 @@ test('explains yesterday’s late attempt until it is dismissed', async () => {
   await renderLoadedApp(runtime, '/quiz')
   expect(screen.getByText(/^Thursday’s answers reached us after/)).toBeOnTheScreen()
 
-  await pressButton('OK')
+  await pressControl('OK')
 
   expect(screen.queryByText(/^Thursday’s answers/)).toBeNull()
 })
@@ -99,7 +121,7 @@ test('Try again recovers from a failed load', async () => {
   await renderLoadedApp(runtime, '/quiz')
   serveEditions(runtime.server)
 
-  await pressButton('Try again')
+  await pressControl('Try again')
 
   expect(screen.getByRole('button', { name: 'Start the quiz' })).toBeOnTheScreen()
 })

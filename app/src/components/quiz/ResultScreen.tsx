@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useBottomInset } from '@/components/ui/contentInsets'
@@ -7,11 +7,11 @@ import { NavigationHeader } from '@/components/ui/NavigationHeader'
 import { Screen } from '@/components/ui/Screen'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { strings } from '@/i18n'
+import { useAnnouncement } from '@/lib/accessibility/useAnnouncement'
 import { useIsNarrow } from '@/lib/layout/useIsNarrow'
 import { formatWeekday } from '@/lib/quiz/format'
 import type { Scorecard } from '@/lib/quiz/scorecard'
 import type { Attempt } from '@/lib/quiz/types'
-import { useServices } from '@/lib/runtime/useRuntime'
 import { spacing } from '@/theme'
 
 import { ResultActions } from './ResultActions'
@@ -22,14 +22,12 @@ import { ShareImageButton } from './ShareImageButton'
 type Props = { attempt: Attempt; scorecard: Scorecard; onPlayAgain: () => void }
 
 export function ResultScreen({ attempt, scorecard, onPlayAgain }: Props): ReactElement {
-  const { accessibility } = useServices()
   const bottomInset = useBottomInset()
   // On a narrow screen the buttons stack, and would cover too much of it in a footer.
   const hasFooter = !useIsNarrow()
-  const announcement = strings.quiz.result.score(scorecard.score, scorecard.outcomes.length)
   const actions = <ResultActions attemptId={attempt.id} scorecard={scorecard} />
 
-  useEffect(() => accessibility.announce(announcement), [accessibility, announcement])
+  useAnnouncement(strings.quiz.result.score(scorecard.score, scorecard.outcomes.length))
 
   return (
     <Screen hasGlow>

@@ -1,27 +1,30 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
-import type { Schemas } from '@/api/types'
 import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
 import { useProfileQuery } from '@/lib/account/queries'
+import { useIsOnline } from '@/lib/network/connectivity'
+import { useDailyAttempts } from '@/lib/quiz/dailyAttempts'
+import { summariseStreak } from '@/lib/quiz/streakSummary'
+import { useToday } from '@/lib/time/useClock'
 import { spacing, useColors } from '@/theme'
 
 import { WeekStrip } from './WeekStrip'
 
-const labels = strings.quiz.streak
-
-function getStreakTitle(streak: Schemas['StreakResponse'] | undefined): string {
-  if (!streak) return labels.unknown
-  return streak.current > 0 ? labels.length(streak.current) : labels.none
-}
-
 /** `isSending` hides the streak's length while a submission is about to change it. */
 export function StreakCard({ isSending = false }: { isSending?: boolean }): ReactElement {
   const colors = useColors()
-  const streak = useProfileQuery().data?.streak
+  const today = useToday()
+  const { data: profile, isError } = useProfileQuery()
+  const isProfileStale = !useIsOnline() || isError
+  const isTodayQueued = useDailyAttempts()[today]?.status === 'queued'
+  const { title, note } = isSending
+    ? { title: strings.quiz.status.sending, note: null }
+    : summariseStreak(profile, { today, isProfileStale, isTodayQueued })
+  const bestStreak = profile?.streak.best ?? 0
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.header]}>
@@ -32,16 +35,21 @@ export function StreakCard({ isSending = false }: { isSending?: boolean }): Reac
             <Icon name="flame" color="brand" />
           )}
           <Text role="heading" variant="cardTitle" style={styles.title}>
-            {isSending ? strings.quiz.status.sending : getStreakTitle(streak)}
+            {title}
           </Text>
         </View>
-        {streak && streak.best > 0 && (
+        {bestStreak > 0 && (
           <Text variant="caption" color="textSecondary">
-            {labels.best(streak.best)}
+            {strings.quiz.streak.best(bestStreak)}
           </Text>
         )}
       </View>
       <WeekStrip />
+      {note !== null && (
+        <Text variant="caption" color="textSecondary">
+          {note}
+        </Text>
+      )}
     </Card>
   )
 }

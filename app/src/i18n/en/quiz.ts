@@ -1,6 +1,4 @@
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`
-}
+import { formatCount } from './formatCount'
 
 export const quiz = {
   title: 'Daily quiz',
@@ -90,6 +88,12 @@ export const quiz = {
     length: (days: number): string => `${days}-day streak`,
     none: 'Start a streak',
     unknown: 'Your streak',
+    pending: (days: number): string =>
+      days === 1
+        ? 'It starts today, once your answers count.'
+        : `Today makes it ${days}, once your answers count.`,
+    unconfirmed: (days: number, date: string): string =>
+      `It was ${formatCount(days, 'day')} on ${date}. Connect to see if it still stands.`,
     best: (days: number): string => `Best: ${days}`,
     days: {
       counted: 'played',

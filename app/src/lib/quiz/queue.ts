@@ -10,7 +10,7 @@ import { storeResult } from './results'
 import type { Attempt, AttemptResult } from './types'
 
 /** A blocked queue needs a change to the account. A failed one needs only a retry. */
-export type FlushOutcome = 'empty' | 'blocked' | 'failed'
+type FlushOutcome = 'empty' | 'blocked' | 'failed'
 
 const runningFlushes = new WeakMap<Runtime, Promise<FlushOutcome>>()
 

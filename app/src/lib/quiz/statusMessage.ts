@@ -13,8 +13,9 @@ export function getStatusMessage(attempt: Attempt, { isOpen }: { isOpen: boolean
   const { status, failure } = attempt
   const messages = strings.quiz.status
   const weekday = formatWeekday(attempt.date)
-  if (status === 'late' || status === 'uncounted')
+  if (status === 'late' || status === 'uncounted') {
     return messages[status](weekday, ATTEMPT_DEADLINE)
+  }
   if (!failure) return null
   if (status === 'refused') return messages.refused(weekday, failure.message)
   if (!isOpen) return messages.overdue(weekday, ATTEMPT_DEADLINE)

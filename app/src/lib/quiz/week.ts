@@ -1,8 +1,7 @@
-import { addToDate, getWeekStart, type IsoDate } from '@/lib/time/ist'
+import type { IsoDate } from '@/lib/time/ist'
+import { listWeekDates } from '@/lib/time/week'
 
 import type { DailyAttempts } from './dailyAttempts'
-
-const DAYS_PER_WEEK = 7
 
 export type DayStatus = 'counted' | 'queued' | 'today' | 'missed' | 'upcoming'
 
@@ -13,13 +12,12 @@ function getDayStatus(dailyAttempts: DailyAttempts, date: IsoDate, today: IsoDat
   return date < today ? 'missed' : 'upcoming'
 }
 
-/** Returns Monday to Sunday of the week that contains `today`. */
 export function getWeekDays(
   dailyAttempts: DailyAttempts,
   today: IsoDate,
 ): { date: IsoDate; status: DayStatus }[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
-    const date = addToDate(getWeekStart(today), index, 'day')
-    return { date, status: getDayStatus(dailyAttempts, date, today) }
-  })
+  return listWeekDates(today).map((date) => ({
+    date,
+    status: getDayStatus(dailyAttempts, date, today),
+  }))
 }
