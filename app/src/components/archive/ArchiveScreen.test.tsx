@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { addAttempt } from '@/lib/quiz/attemptsStore'
 import { createTestRuntime } from '@test/createTestRuntime'
@@ -64,12 +64,31 @@ test.each([
   expect(router.getPathname()).toBe('/editions/2027-01-02')
 })
 
+test('a double tap opens an edition once', async () => {
+  const { router } = await renderArchive()
+  const day = screen.getByRole('button', { name: 'Saturday, 2 January 2027' })
+  fireEvent.press(day)
+  fireEvent.press(day)
+
+  await pressControl('Back')
+
+  expect(router.getPathname()).toBe('/archive')
+})
+
 test.each([0, 4])('shows a score of %i on the tile of a played quiz', async (score) => {
   addAttempt(createAttempt({ date: '2027-01-02', status: 'counted', score }))
 
   await renderArchive()
 
   expect(screen.getByText(/^Quiz: /)).toHaveTextContent(`Quiz: ${score}/5`)
+})
+
+test('omits the days of an empty month', async () => {
+  await renderArchive({ today: '2027-02-01' })
+
+  await pressControl('Next month')
+
+  expect(screen.queryAllByRole('button', { name: /February 2027/ })).toEqual([])
 })
 
 test('returns from an empty month to the latest editions', async () => {

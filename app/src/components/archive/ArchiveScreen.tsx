@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router'
 import { type ReactElement, useCallback, useState } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 
 import { SearchField } from '@/components/search/SearchField'
 import { SearchPanel } from '@/components/search/SearchPanel'
@@ -46,15 +46,18 @@ export function ArchiveScreen(): ReactElement {
           onFocus={() => setSearchText((text) => text ?? '')}
         />
       </View>
-      {isSearchOpen ? (
-        <SearchPanel text={searchText} onChangeText={setSearchText} onClose={closeSearch} />
-      ) : (
-        <ScreenScrollView onRefresh={archive.query.refetch}>
-          <Calendar archive={archive} />
-          <MonthBanner archive={archive} />
-          <MonthEditions archive={archive} />
-        </ScreenScrollView>
-      )}
+      {/* Mounted before the field gains focus, or it would miss the keyboard's show event. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        {isSearchOpen ? (
+          <SearchPanel text={searchText} onChangeText={setSearchText} onClose={closeSearch} />
+        ) : (
+          <ScreenScrollView onRefresh={archive.query.refetch}>
+            <Calendar archive={archive} />
+            <MonthBanner archive={archive} />
+            <MonthEditions archive={archive} />
+          </ScreenScrollView>
+        )}
+      </KeyboardAvoidingView>
     </Screen>
   )
 }
@@ -67,5 +70,6 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.gutter,
     marginBottom: spacing.md,
   },
+  content: { flex: 1 },
   openSearchBar: { marginTop: spacing.sm },
 })

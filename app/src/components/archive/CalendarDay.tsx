@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { PressableScale } from '@/components/ui/PressableScale'
 import { Text } from '@/components/ui/Text'
 import { formatDayLabel } from '@/lib/archive/calendar'
-import { openEdition } from '@/lib/archive/openEdition'
+import { openEdition } from '@/lib/archive/navigation'
 import { formatDate, type IsoDate } from '@/lib/time/ist'
 import { sizes, useColors } from '@/theme'
 

@@ -5,7 +5,7 @@ import type { EditionSummary } from '@/api/types'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
-import { openEdition } from '@/lib/archive/openEdition'
+import { openEdition } from '@/lib/archive/navigation'
 import { formatLongDate, formatShortDate } from '@/lib/time/format'
 import { spacing } from '@/theme'
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Keyboard, KeyboardAvoidingView } from 'react-native'
+import { Keyboard } from 'react-native'
 
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { useIsOnline } from '@/lib/network/connectivity'
@@ -20,20 +20,14 @@ export function SearchPanel({ text, onChangeText, onClose }: Props): ReactElemen
     onChangeText(topic)
   }
 
+  if (trimmedText !== '') return <SearchResults searchText={trimmedText} onClose={onClose} />
   return (
-    // Android needs the padding too: an edge-to-edge window does not resize for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      {trimmedText === '' ? (
-        <ScreenScrollView keyboardDismissMode="on-drag">
-          {isOnline ? (
-            <SearchSuggestions onSelect={selectTopic} />
-          ) : (
-            <SearchOfflineState onClose={onClose} />
-          )}
-        </ScreenScrollView>
+    <ScreenScrollView keyboardDismissMode="on-drag">
+      {isOnline ? (
+        <SearchSuggestions onSelect={selectTopic} />
       ) : (
-        <SearchResults searchText={trimmedText} onClose={onClose} />
+        <SearchOfflineState onClose={onClose} />
       )}
-    </KeyboardAvoidingView>
+    </ScreenScrollView>
   )
 }

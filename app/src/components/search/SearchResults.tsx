@@ -1,12 +1,12 @@
-import { memo, type ReactElement, useEffect } from 'react'
+import { memo, type ReactElement } from 'react'
 
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { ErrorState } from '@/components/ui/ErrorState'
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { strings } from '@/i18n'
+import { useAnnouncement } from '@/lib/accessibility/useAnnouncement'
 import { useIsOnline } from '@/lib/network/connectivity'
-import { useServices } from '@/lib/runtime/useRuntime'
 import { formatResultCount } from '@/lib/search/formatResultCount'
 import { useStorySearchQuery } from '@/lib/search/queries'
 import { useDebouncedText } from '@/lib/search/useDebouncedText'
@@ -19,16 +19,13 @@ type Props = { searchText: string; onClose: () => void }
 
 // Memoised, so that a keystroke does not render the results again.
 const QueryResults = memo(function QueryResults({ searchText, onClose }: Props): ReactElement {
-  const { accessibility } = useServices()
   const isOnline = useIsOnline()
   const query = useStorySearchQuery(searchText)
   const { noResults, searching, browse } = strings.archive.search
   const stories = query.isPlaceholderData ? undefined : query.data
   const countLabel = stories && formatResultCount(stories.length, query.hasNextPage)
 
-  useEffect(() => {
-    if (countLabel) accessibility.announce(countLabel)
-  }, [accessibility, countLabel])
+  useAnnouncement(countLabel)
 
   function renderStatus(): ReactElement {
     if (stories) {

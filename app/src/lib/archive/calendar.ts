@@ -1,7 +1,6 @@
 import { strings } from '@/i18n'
 import { addToDate, formatDate, getWeekStart, type IsoDate } from '@/lib/time/ist'
-
-export const DAYS_PER_WEEK = 7
+import { DAYS_PER_WEEK, listWeekDates } from '@/lib/time/week'
 
 /** A calendar month as YYYY-MM. These compare correctly as strings. */
 export type IsoMonth = string
@@ -24,8 +23,7 @@ export function listCalendarWeeks(month: IsoMonth): (IsoDate | null)[][] {
   const weeks = []
   let monday = getWeekStart(`${month}-01`)
   while (getMonth(monday) <= month) {
-    const dates = Array.from({ length: DAYS_PER_WEEK }, (_, day) => addToDate(monday, day, 'day'))
-    weeks.push(dates.map((date) => (getMonth(date) === month ? date : null)))
+    weeks.push(listWeekDates(monday).map((date) => (getMonth(date) === month ? date : null)))
     monday = addToDate(monday, DAYS_PER_WEEK, 'day')
   }
   return weeks

@@ -3,5 +3,5 @@ import { router } from 'expo-router'
 import type { IsoDate } from '@/lib/time/ist'
 
 export function openEdition(date: IsoDate): void {
-  router.push(`/editions/${date}`)
+  router.navigate(`/editions/${date}`)
 }
