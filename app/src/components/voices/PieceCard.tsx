@@ -14,13 +14,13 @@ type Props = {
   piece: VoicesPiece
   /** Uses the compact layout for a TileGrid. */
   isTile?: boolean
-  navigationMethod?: 'push' | 'replace'
+  navigationMethod?: 'navigate' | 'replace'
 }
 
 export function PieceCard({
   piece,
   isTile = false,
-  navigationMethod = 'push',
+  navigationMethod = 'navigate',
 }: Props): ReactElement {
   const readingTime = strings.voices.readingTime(piece.readingMinutes)
   const isHalfWidth = !useIsNarrow() && isTile

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query'
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { WEEK_KEY_PREFIX } from '@/lib/voices/weekQueries'
 import { createTestRuntime } from '@test/createTestRuntime'
 import { serveEditions } from '@test/factories/editions'
 import {
@@ -115,6 +116,17 @@ describe('week', () => {
 })
 
 describe('reader', () => {
+  test('opens once on a double tap', async () => {
+    await renderVoices()
+    const card = screen.getByRole('button', { name: /Title 1/ })
+    fireEvent.press(card)
+    fireEvent.press(card)
+
+    await pressControl('Back')
+
+    expect(screen.getByRole('heading', { name: 'Voices' })).toBeOnTheScreen()
+  })
+
   test('opens the original in the in-app browser', async () => {
     const { services } = await renderVoices(TWO_WEEKS, PIECE_URL)
 
@@ -174,13 +186,22 @@ describe('after an offline cold start', () => {
     expect(screen.getByText('There was none when we last checked.')).toBeOnTheScreen()
   })
 
-  test('has not stored an earlier week', async () => {
-    const runtime = await renderVoices()
-    await pressControl('Previous week')
-    await restartOffline(runtime, '/voices')
+  test('lists the essays of the previous week', async () => {
+    await restartOffline(await renderVoices(TWO_WEEKS, '/'), '/voices')
 
     await pressControl('Previous week')
 
-    expect(screen.getByRole('heading', { name: 'No connection' })).toBeOnTheScreen()
+    expect(screen.getAllByText('Weekend essay')).toHaveLength(2)
   })
+})
+
+test('a new week evicts the oldest stored week', async () => {
+  const { server, queryClient } = await renderVoices()
+  const newWeek = createVoicesWeek({ weekOf: '2027-01-11', previousWeek: THIS_WEEK })
+  serveVoices(server, [newWeek, ...TWO_WEEKS])
+
+  await returnToForeground()
+
+  const cachedWeeks = queryClient.getQueriesData({ queryKey: [WEEK_KEY_PREFIX] })
+  expect(cachedWeeks.map(([, week]) => week)).toEqual([newWeek, TWO_WEEKS[0]])
 })

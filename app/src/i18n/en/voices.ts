@@ -13,7 +13,7 @@ export const voices = {
     finance: 'Finance',
     weekend_essay: 'Weekend essay',
   } satisfies Record<Schemas['VoicesCategory'], string>,
-  readingTime: (minutes: number): string => `${minutes} min read`,
+  readingTime: (minutes: number): string => `${minutes}\u00a0min\u00a0read`,
   currentWeekPending: 'This week’s long reads aren’t out yet. Here are the latest.',
   missingLongRead: {
     pending: { title: 'Nothing yet', message: 'We’re still looking for one worth your time.' },

@@ -4,18 +4,23 @@ import { defineLatestEditionIdQuery } from '@/lib/editions/queries'
 import { onForegroundOrReconnect } from '@/lib/network/connectivity'
 import type { Feature, Runtime } from '@/lib/runtime/types'
 
-import { defineVoicesWeekQuery } from './weekQueries'
+import { defineVoicesWeekQuery, evictOlderWeeks } from './weekQueries'
 
-async function prefetchLatestWeek(runtime: Runtime): Promise<void> {
+async function syncRecentWeeks(runtime: Runtime): Promise<void> {
   const { queryClient } = runtime
   // Waits for the request that draws Today, so as not to compete with it on a slow connection.
   await queryClient.query(defineLatestEditionIdQuery(runtime)).catch(noop)
-  await queryClient.query({ ...defineVoicesWeekQuery(runtime, null), staleTime: 0 }).catch(noop)
+  const latestWeek = await queryClient
+    .query({ ...defineVoicesWeekQuery(runtime, null), staleTime: 0 })
+    .catch(noop)
+  if (!latestWeek?.previousWeek) return
+  await queryClient.query(defineVoicesWeekQuery(runtime, latestWeek.previousWeek)).catch(noop)
+  evictOlderWeeks(queryClient)
 }
 
 export const voicesFeature: Feature = {
   start(runtime) {
-    void prefetchLatestWeek(runtime)
-    return onForegroundOrReconnect(() => void prefetchLatestWeek(runtime))
+    void syncRecentWeeks(runtime)
+    return onForegroundOrReconnect(() => void syncRecentWeeks(runtime))
   },
 }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import type { QueryDefinition } from '@/lib/network/createQueryClient'
 import type { Runtime } from '@/lib/runtime/types'
@@ -9,15 +9,30 @@ import type { VoicesWeek } from './types'
 
 export const WEEK_KEY_PREFIX = 'voicesWeek'
 
-/** A null `weekOf` means the latest week that has pieces, which is the only one stored. */
+/** The previous week is stored too, because its essays are a day old when a new week starts. */
+function isStoredWeek(queryClient: QueryClient, weekOf: unknown): boolean {
+  const latestWeek = queryClient.getQueryData<VoicesWeek>([WEEK_KEY_PREFIX, null])
+  return weekOf === null || weekOf === latestWeek?.previousWeek
+}
+
+/** A week that is on screen stays until a later call. */
+export function evictOlderWeeks(queryClient: QueryClient): void {
+  queryClient.removeQueries({
+    queryKey: [WEEK_KEY_PREFIX],
+    type: 'inactive',
+    predicate: ({ queryKey: [, weekOf] }) => !isStoredWeek(queryClient, weekOf),
+  })
+}
+
+/** A null `weekOf` means the latest week that has pieces. */
 export function defineVoicesWeekQuery(
-  { api }: Runtime,
+  { api, queryClient }: Runtime,
   weekOf: IsoDate | null,
 ): QueryDefinition<VoicesWeek> {
   return {
     queryKey: [WEEK_KEY_PREFIX, weekOf],
     queryFn: async () => (await api.get<VoicesWeek>('/voices', { params: { week: weekOf } })).data,
-    meta: { isPersisted: weekOf === null },
+    meta: { isPersisted: isStoredWeek(queryClient, weekOf) },
   }
 }
 
