@@ -84,3 +84,11 @@ test('a link received during onboarding opens once onboarding ends', async () =>
 
   expect(screen.getByRole('heading', { name: 'Headline 2' })).toBeOnTheScreen()
 })
+
+test('a link received over an invitation’s sheet stays open', async () => {
+  await launchWithLink('firstchai://join/K7MQ4X')
+
+  await receiveLink(STORY_LINK)
+
+  expect(screen.getByRole('heading', { name: 'Headline 2' })).toBeOnTheScreen()
+})
