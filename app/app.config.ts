@@ -31,10 +31,11 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     ['expo-font', { fonts: EMBEDDED_FONTS }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // These backup rules also exclude AsyncStorage, which must not be restored without the device id.
+    ['expo-secure-store', { configureAndroidBackup: true, faceIDPermission: false }],
     ['expo-video', { supportsBackgroundPlayback: true }],
     ['expo-notifications', { icon: './assets/notification.png', color: '#7A3A98' }],
     [

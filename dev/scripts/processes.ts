@@ -55,6 +55,8 @@ export async function waitForServer(child: ChildProcess, url: string): Promise<b
   while (child.exitCode === null && child.signalCode === null) {
     const response = await fetch(url).catch(() => null)
     if (response?.ok) return true
+    // 503 means that it is still starting, and 500 that it never will.
+    if (response?.status === 500) child.kill()
     await sleep(POLL_INTERVAL_MS)
   }
   return false

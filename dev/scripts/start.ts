@@ -17,7 +17,9 @@ function findLanAddress(): string {
 
 function getClockOffsetMs(): number {
   const { now } = parseArgs({ options: { now: { type: 'string' } }, strict: false }).values
-  return typeof now === 'string' ? Date.parse(now) - Date.now() : 0
+  if (typeof now !== 'string') return 0
+  // As on the server, a time without a zone is IST.
+  return Date.parse(/(Z|[+-]\d\d:\d\d)$/.test(now) ? now : `${now}+05:30`) - Date.now()
 }
 
 async function startDevelopment(): Promise<void> {
