@@ -63,8 +63,10 @@ export function CardPager({ cards, index, onIndexChange, renderCard }: Props): R
 
   useEffect(() => {
     if (snapIndex.get() === index) return
+    // An animation over a longer distance would pass cards that are not mounted.
+    const isNeighbour = Math.abs(snapIndex.get() - index) <= MOUNTED_NEIGHBOUR_COUNT
     snapIndex.set(index)
-    position.set(withTiming(index, SNAP_TIMING))
+    position.set(isNeighbour ? withTiming(index, SNAP_TIMING) : index)
   }, [index, position, snapIndex])
 
   const pan = Gesture.Pan()

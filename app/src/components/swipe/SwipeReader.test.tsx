@@ -52,6 +52,15 @@ test('the previous button goes back one card', async () => {
   expectCurrentHeadline('Headline 2')
 })
 
+test('a press of the Today tab returns to the first card', async () => {
+  setCurrentCardId(TODAY, 'end')
+  await renderEdition()
+
+  await pressControl('Today', 'tab')
+
+  expectCurrentHeadline('Headline 1')
+})
+
 test('a change of card is announced', async () => {
   const { services } = await renderEdition()
 

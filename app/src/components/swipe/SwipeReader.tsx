@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button'
 import { useBottomInset } from '@/components/ui/contentInsets'
 import { Screen } from '@/components/ui/Screen'
 import { strings } from '@/i18n'
+import { useTabReselection } from '@/lib/navigation/useTabReselection'
 import { usePreferencesStore } from '@/lib/preferences/preferencesStore'
 import { findCardIndex, listCards, type ReaderCard } from '@/lib/reading/cards'
 import { formatCardPosition } from '@/lib/reading/labels'
@@ -45,6 +46,8 @@ export function SwipeReader({
     const position = formatCardPosition(cards, newIndex)
     accessibility.announce(card.kind === 'story' ? `${position}. ${card.story.headline}` : position)
   }
+
+  useTabReselection(() => showCard(0))
 
   function renderCard(card: ReaderCard, isSettled: () => boolean): ReactElement {
     switch (card.kind) {
