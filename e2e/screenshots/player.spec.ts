@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/captureScreen'
 import { TODAY } from '../support/DevServer'
+import { fetchEdition, getStory, getStoryRoute, overrideEdition } from '../support/editions'
 import { expect, test } from '../support/fixtures'
 import {
   getDownloadToggle,
@@ -74,23 +75,19 @@ test('failure and offline', async ({ device, page, server }) => {
 })
 
 test('maximum-length headline', async ({ device, page, server }) => {
-  const edition = await server.sendRequest('GET', `/editions/${TODAY}`)
-  const [story] = edition.sections[1].stories
+  const edition = await fetchEdition(server, TODAY)
+  const story = getStory(edition, 4)
   story.headline = MAX_LENGTH_HEADLINE
-  await page.route(`${server.url}/editions/{latest,${TODAY}}`, (route) =>
-    route.fulfill({ json: edition }),
-  )
-  await device.launch(`/editions/${TODAY}/stories/${story.id}`)
+  await overrideEdition(page, server, edition)
+  await device.launch(getStoryRoute(story))
   await page.getByRole('button', { name: 'Listen from here' }).click()
   await page.getByRole('button', { name: 'Pause' }).click()
   await captureScreen(device, 'player/maximum-length')
 })
 
 test('audio pending', async ({ device, page, server }) => {
-  const edition = await server.sendRequest('GET', `/editions/${TODAY}`)
-  await page.route(`${server.url}/editions/{latest,${TODAY}}`, (route) =>
-    route.fulfill({ json: { ...edition, audioId: null, audio: null } }),
-  )
+  const edition = await fetchEdition(server, TODAY)
+  await overrideEdition(page, server, { ...edition, audioId: null, audio: null })
   await device.launch()
   await expect(page.getByText('Audio is on its way')).toBeVisible()
   await captureScreen(device, 'player/audio-pending')

@@ -1,10 +1,11 @@
 import type { Edition } from '../../app/src/api/types'
 import { captureScreen } from '../support/captureScreen'
 import { captureWhenVisible } from '../support/captureWhenVisible'
-import type { Device } from '../support/Device'
 import { TODAY } from '../support/DevServer'
 import { fetchEdition, getStory, getStoryRoute, overrideEdition } from '../support/editions'
 import { expect, test } from '../support/fixtures'
+import { holdRequests } from '../support/holdRequests'
+import { launchAtCard } from '../support/launchAtCard'
 import { createLongText } from '../support/longText'
 import { tapNotification } from '../support/push'
 
@@ -41,12 +42,6 @@ function applyUnusualMarkets(edition: Edition): void {
   edition.sections[2]!.reviewedAt = CORRECTION.createdAt
 }
 
-async function launchAtCard(device: Device, cardId: string): Promise<void> {
-  await device.writeStore('preferences', { readerMode: 'swipe' })
-  await device.writeStore('readingPositions', { positions: [{ editionId: TODAY, cardId }] })
-  await device.launch()
-}
-
 test('today', async ({ device, page }) => {
   await device.launch()
   await captureWhenVisible(device, page.getByRole('article'), 'today/list')
@@ -56,9 +51,11 @@ test('today', async ({ device, page }) => {
 })
 
 test('today while loading and after a failure', async ({ device, page, server }) => {
-  await server.addFault({ pathPrefix: '/editions', delayMs: 9_000, statusCode: 503 })
+  await server.addFault({ pathPrefix: '/editions', statusCode: 503 })
+  const releaseRequests = await holdRequests(page, `${server.url}/editions/*`)
   await device.launch()
   await captureWhenVisible(device, page.getByRole('progressbar'), 'today/loading')
+  releaseRequests()
   await captureWhenVisible(device, page.getByText('Try again'), 'today/error')
 })
 
@@ -145,10 +142,14 @@ test('story detail', async ({ device, page, server }) => {
 })
 
 test('story while loading and after a failure', async ({ device, page, server }) => {
-  await server.addFault({ pathPrefix: '/editions', delayMs: 9_000 })
+  const releaseRequests = await holdRequests(page, `${server.url}/editions/*`)
   await device.launch('/editions/2026-06-01/stories/unknown')
   await captureWhenVisible(device, page.getByRole('progressbar'), 'story/loading')
+  releaseRequests()
   await captureWhenVisible(device, page.getByText('Story not found'), 'story/not-found')
+  await device.setAirplaneMode(true)
+  await device.launch('/editions/2026-06-01/stories/unknown')
+  await captureWhenVisible(device, page.getByText('Try again'), 'story/offline')
 })
 
 test('past edition', async ({ device, page }) => {
