@@ -4,7 +4,6 @@ from firstchai.application import create_api
 from tests.pages import parse_page
 
 INVITE_URL = "/join/K7MQ4X"
-TRUETYPE_SIGNATURE = b"\x00\x01\x00\x00"
 
 
 def test_linked_assets_are_cached_for_a_year(client):
@@ -13,12 +12,9 @@ def test_linked_assets_are_cached_for_a_year(client):
     assert cache_controls == {"public, max-age=31536000, immutable"}
 
 
-@pytest.mark.parametrize(("accepted", "expected"), [("gzip", "gzip"), ("identity", None)])
-def test_font_is_served_in_an_accepted_encoding(client, accepted, expected):
-    response = client.get("/fonts/inter.ttf", headers={"Accept-Encoding": accepted})
-
-    assert response.headers.get("content-encoding") == expected
-    assert response.content.startswith(TRUETYPE_SIGNATURE)
+@pytest.mark.parametrize("url", ["/static/styles/base.css", "/console/sign-in"])
+def test_stylesheets_and_console_pages_are_compressed(client, url):
+    assert client.get(url).headers["content-encoding"] == "gzip"
 
 
 @pytest.mark.parametrize("url", ["/", INVITE_URL, "/brief/2027-01-08"])

@@ -1,4 +1,5 @@
 from fastapi import APIRouter, Depends, FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.responses import RedirectResponse
 
 from firstchai.console.accounts.dependencies import require_editor
@@ -31,6 +32,8 @@ EDITOR_DEPENDENCIES = (
 def mount_console(application: FastAPI, runtime: Runtime) -> None:
     console = FastAPI(openapi_url=None)
     console.state.runtime = runtime
+    # Compression cannot reveal the CSRF token (BREACH) while no page repeats text from its URL.
+    console.add_middleware(GZipMiddleware)
     register_error_handlers(console)
     console.include_router(sign_in_router, dependencies=[Depends(verify_csrf_token)])
     for router in EDITOR_ROUTERS:

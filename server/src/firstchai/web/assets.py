@@ -1,18 +1,14 @@
-"""Serves the stylesheets, scripts, images and font of every HTML page."""
+"""Serves the stylesheets, scripts and images of every HTML page."""
 
-import gzip
 import hashlib
 from functools import cache
 from importlib.resources import files
 
-import fontpkg
-from fastapi import APIRouter, Request, Response
+from fastapi import Response
 from fastapi.staticfiles import StaticFiles
 from starlette.types import Scope
 
 LONG_CACHE_CONTROL = "public, max-age=31536000, immutable"
-
-font_router = APIRouter()
 
 
 @cache
@@ -28,18 +24,3 @@ class VersionedStaticFiles(StaticFiles):
         if scope["query_string"].startswith(b"version="):
             response.headers["Cache-Control"] = LONG_CACHE_CONTROL
         return response
-
-
-@cache
-def _load_font(*, is_gzipped: bool) -> bytes:
-    content: bytes = fontpkg.path("Inter").read_bytes()
-    return gzip.compress(content) if is_gzipped else content
-
-
-@font_router.get("/fonts/inter.ttf")
-def read_font(request: Request) -> Response:
-    accepts_gzip = "gzip" in request.headers.get("accept-encoding", "")
-    headers = {"Cache-Control": LONG_CACHE_CONTROL, "Vary": "Accept-Encoding"}
-    if accepts_gzip:
-        headers["Content-Encoding"] = "gzip"
-    return Response(_load_font(is_gzipped=accepts_gzip), headers=headers, media_type="font/ttf")

@@ -57,6 +57,8 @@ audio {
 
 h1 {
   font: var(--font-screen-title);
+  letter-spacing: -0.025em;
+  text-wrap: balance;
 }
 
 .headline {
@@ -71,6 +73,13 @@ h2,
 h3,
 .card-title {
   font: var(--font-card-title);
+}
+
+h2,
+h3,
+.card-title {
+  letter-spacing: -0.015em;
+  text-wrap: pretty;
 }
 
 .reading {

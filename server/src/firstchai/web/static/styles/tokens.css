@@ -1,8 +1,8 @@
 @font-face {
   font-family: Inter;
-  font-weight: 100 900;
+  font-weight: 400 800;
   font-display: swap;
-  src: url('/fonts/inter.ttf') format('truetype');
+  src: url('/fonts/inter-latin.ttf') format('truetype');
 }
 
 :root {
