@@ -74,6 +74,15 @@ def test_expired_sign_in_shows_what_was_typed(editor_client, edition, clock):
     assert (response.status_code, get_typed_texts(response)) == (401, TYPED_TEXTS)
 
 
+def test_expired_sign_in_links_back_to_the_form(editor_client, edition, clock):
+    page = editor_client.get(STORY_URL)
+    clock.now += timedelta(days=30)
+
+    response = submit_form(editor_client, page, note=NOTE)
+
+    assert get_texts(response, "//a[@href=''][@target='_blank']") == ["Sign in from a new tab"]
+
+
 def test_database_outage_shows_what_was_typed(editor_client, edition, runtime, tmp_path):
     page = editor_client.get(STORY_URL)
     console = next(route.app for route in editor_client.app.routes if hasattr(route, "routes"))

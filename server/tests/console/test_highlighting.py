@@ -39,9 +39,13 @@ def test_segments_keep_every_character():
     assert (join_segments(comparison.texts[0]), join_segments(comparison.source)) == (text, SOURCE)
 
 
-def test_excerpts_are_the_sentences_with_a_match():
+def test_excerpts_are_the_first_sentence_and_those_with_a_match():
     comparison = compare_with_source("Costs fall 18.2%", source_text=SOURCE)
-    assert list(map(join_segments, comparison.excerpts)) == ["Costs should fall 18.2%."]
+
+    assert list(map(join_segments, comparison.excerpts)) == [
+        "The plant is in Pune.",
+        "Costs should fall 18.2%.",
+    ]
 
 
 def test_excerpts_are_the_opening_sentences_without_a_match():

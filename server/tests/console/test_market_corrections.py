@@ -6,7 +6,7 @@ import pytest
 from firstchai.editions.enums import EditionStatus
 from tests.clock import TODAY, YESTERDAY
 from tests.factories.editions import build_mover, create_edition
-from tests.pages import get_field_errors, get_form_values, submit_form
+from tests.pages import get_field_errors, get_form_values, get_texts, submit_form
 
 EDITION_URL = f"/console/editions/{TODAY}"
 NOTE = "We have corrected a figure."
@@ -74,6 +74,15 @@ def test_stale_close_page_is_refused(editor_client, edition):
     response = submit_form(editor_client, stale_page, change_pct="1", note=NOTE)
 
     assert (response.status_code, edition.market_closes[0].close) == (409, Decimal("25144.30"))
+
+
+def test_stale_mover_page_shows_that_the_mover_is_now_withheld(editor_client, edition):
+    stale_page = editor_client.get(f"{EDITION_URL}/movers/IN/NARMADA")
+    submit_correction(editor_client, "movers/IN/NARMADA", is_shown="")
+
+    response = submit_form(editor_client, stale_page, note=NOTE)
+
+    assert get_texts(response, "//*[@class='saved-value']") == ["Latest version: not ticked"]
 
 
 def test_mover_correction_keeps_the_earlier_reason(editor_client, edition):

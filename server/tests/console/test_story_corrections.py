@@ -121,7 +121,7 @@ def test_stale_page_is_refused_and_shows_both_versions(editor_client, edition, s
     values = get_form_values(response)
     assert (response.status_code, get_headline(session)) == (409, "First headline")
     assert (values["headline"], values["note"]) == ("Second headline", "Mine.")
-    assert get_texts(response, "//*[@class='saved-value']") == ["Latest version: First headline"]
+    assert get_texts(response, "//*[@class='saved-value']/p") == ["Latest version: First headline"]
 
 
 def test_page_refused_as_stale_can_be_saved_again(editor_client, edition, session):

@@ -16,12 +16,14 @@ from tests.pages import get_field_errors, get_form_values, submit_form
 
 UPLOAD_URL = f"/console/editions/{TODAY}/upload"
 NOTE = "The closes now come from the exchange’s file."
+FORM_VALUES = {"file_format": "nse-indices", "note": NOTE}
 NIFTY_FILE = render_nse_indices(YESTERDAY, NIFTY)
+SENSEX_FILE = render_bse_indices(SENSEX)
 
 
-def upload_file(client, content=NIFTY_FILE, **overrides):
-    values = {"file_format": "nse-indices", "note": NOTE} | overrides
-    return submit_form(client, client.get(UPLOAD_URL), files={"file": content}, **values)
+def upload_file(client, file=NIFTY_FILE, **overrides):
+    values = FORM_VALUES | overrides
+    return submit_form(client, client.get(UPLOAD_URL), files={"file": file}, **values)
 
 
 def upload_movers(client, *stocks):
@@ -38,9 +40,37 @@ def test_upload_replaces_a_close_as_a_correction(editor_client, edition):
 
 
 def test_undated_file_adds_a_missing_close(editor_client, edition):
-    content = render_bse_indices(SENSEX)
-    upload_file(editor_client, content, file_format="bse-indices", trading_date=str(YESTERDAY))
+    upload_file(editor_client, SENSEX_FILE, file_format="bse-indices", trading_date=str(YESTERDAY))
     assert [str(close.close) for close in edition.list_market_closes()] == ["80412.35", "27018.35"]
+
+
+@pytest.mark.parametrize(
+    "file_name", ["INDEXSummary_07012027.csv", "indexsummary_07012027 (1).csv"]
+)
+def test_bse_file_is_dated_by_its_name(editor_client, edition, file_name):
+    upload_file(editor_client, (file_name, SENSEX_FILE), file_format="bse-indices")
+
+    sensex = edition.list_market_closes()[0]
+    assert (str(sensex.close), sensex.trading_date) == ("80412.35", YESTERDAY)
+
+
+@pytest.mark.parametrize(
+    ("name_date", "entered_date", "expected"),
+    [
+        ("09012026", "2027-01-07", "The file is named for 2026-01-09, not 2027-01-07."),
+        ("30022027", "", "The file holds no date; enter its trading date."),
+    ],
+)
+def test_bse_file_with_a_wrong_date_in_its_name_is_refused(
+    editor_client, edition, name_date, entered_date, expected
+):
+    file = (f"INDEXSummary_{name_date}.csv", SENSEX_FILE)
+
+    response = upload_file(
+        editor_client, file, file_format="bse-indices", trading_date=entered_date
+    )
+
+    assert get_field_errors(response) == {"file": expected}
 
 
 def test_uploaded_file_is_kept_as_the_figures_source(editor_client, edition):
@@ -82,12 +112,14 @@ def test_refused_file_names_the_cause_and_keeps_the_note(editor_client, edition,
 
 
 def test_form_without_a_file_is_refused(editor_client, edition):
-    response = submit_form(editor_client, editor_client.get(UPLOAD_URL), note=NOTE)
+    response = submit_form(editor_client, editor_client.get(UPLOAD_URL), **FORM_VALUES)
     assert get_field_errors(response) == {"file": "Choose a file."}
 
 
-def test_unknown_format_is_refused(editor_client, edition):
-    assert list(get_field_errors(upload_file(editor_client, file_format="lse"))) == ["file_format"]
+@pytest.mark.parametrize("file_format", ["", "lse"])
+def test_missing_or_unknown_format_is_refused(editor_client, edition, file_format):
+    response = upload_file(editor_client, file_format=file_format)
+    assert list(get_field_errors(response)) == ["file_format"]
 
 
 def test_upload_without_a_note_changes_and_stores_nothing(editor_client, edition, settings):
@@ -101,7 +133,7 @@ def test_upload_from_a_stale_page_is_refused(editor_client, edition, session):
     page = editor_client.get(UPLOAD_URL)
     create_correction(session, edition, story_id=None)
 
-    response = submit_form(editor_client, page, files={"file": NIFTY_FILE}, note=NOTE)
+    response = submit_form(editor_client, page, files={"file": NIFTY_FILE}, **FORM_VALUES)
 
     assert response.status_code == 409
 

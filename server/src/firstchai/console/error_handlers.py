@@ -24,7 +24,7 @@ async def _handle_error(request: Request, error: Exception) -> Response:
         query = urlencode({"next": request.url.replace(scheme="", netloc="")})
         return RedirectResponse(f"/console/sign-in?{query}", HTTPStatus.SEE_OTHER)
     page = describe_error(error)
-    context = {"page": page, "typed_values": _get_typed_values(request)}
+    context = {"page": page, "typed_values": _get_typed_values(request), "method": request.method}
     response = render_page(request, "error.html", context)
     response.status_code = page.status_code
     response.headers.update(page.headers)

@@ -16,7 +16,7 @@ EXPECTED_ERROR_TYPES = (ApiError, HTTPException, RequestValidationError, *DATABA
 
 TITLES_BY_STATUS: dict[int, str] = {
     HTTPStatus.UNAUTHORIZED: "You’re signed out",
-    HTTPStatus.FORBIDDEN: "That page had expired",
+    HTTPStatus.FORBIDDEN: "That page has expired",
     HTTPStatus.NOT_FOUND: "We can’t find that page",
     HTTPStatus.CONFLICT: "That can’t be done now",
     HTTPStatus.GONE: "That link no longer works",
@@ -55,6 +55,6 @@ def describe_error(error: Exception) -> ErrorPage:
         return ErrorPage(error.status_code, error.detail, error.headers or {})
     if isinstance(error, DATABASE_ERROR_TYPES):
         logger.error("database_unavailable", error=str(error).partition("\n")[0])
-        message = "First Chai is busy right now. Reload this page in a moment."
+        message = "First Chai is busy right now. Try again in a moment."
         return ErrorPage(HTTPStatus.SERVICE_UNAVAILABLE, message, {"Retry-After": "2"})
     return ErrorPage(HTTPStatus.INTERNAL_SERVER_ERROR, "The fault is on our side. Try again.")

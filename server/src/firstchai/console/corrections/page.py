@@ -40,9 +40,13 @@ class CorrectionPage:
         revision = compute_revision(edition, [target.story_id])
         if form is None:
             form = target.form_class(data=saved_values | {"revision": revision})
+        conflicting_values = {}
         # Any other refusal keeps the submitted revision, so that it cannot hide a conflict.
         if isinstance(error, StalePageError):
             form.revision.data = revision
+            conflicting_values = {
+                name: value for name, value in saved_values.items() if value != form[name].data
+            }
         return render_form(
             self.request,
             target.template_name,
@@ -51,6 +55,7 @@ class CorrectionPage:
             edition=edition,
             corrections=[item for item in edition.corrections if item.story_id == target.story_id],
             saved_values=saved_values,
+            conflicting_values=conflicting_values,
             return_path=target.get_return_path(edition),
             now=self.runtime.clock.get_now(),
             **target_context,

@@ -67,7 +67,8 @@ async def upload_exchange_file(page: CorrectionPageDependency) -> Response:
         async with upload_storage.store_upload(
             page.runtime.settings, file_format=form.file_format.data, content=content
         ) as stored_url:
-            return await run_in_threadpool(page.save_form, UploadTarget(content, stored_url), form)
+            target = UploadTarget(file.filename, content, stored_url)
+            return await run_in_threadpool(page.save_form, target, form)
     except FormError as error:
         return await run_in_threadpool(page.show_form, UploadTarget(), form, error)
 

@@ -1,8 +1,10 @@
+import re
 from dataclasses import dataclass
 from datetime import date
 
 from sqlalchemy.orm import Session
 from wtforms import FileField, SelectChoice, SelectField
+from wtforms.validators import InputRequired
 
 from firstchai.console.corrections.closes import find_close, replace_close
 from firstchai.console.corrections.target import CorrectionForm, CorrectionTarget
@@ -17,7 +19,9 @@ from firstchai.pipeline.markets.parsers.content import MAX_FILE_BYTES
 from firstchai.pipeline.markets.uploads import convert_upload
 from firstchai.runtime import Runtime
 
+BSE_FILE_NAME_PATTERN = re.compile(r"INDEXSummary_(\d\d)(\d\d)(\d{4})", re.IGNORECASE)
 FORMAT_CHOICES = [
+    SelectChoice("", "Choose…"),
     SelectChoice(FileFormat.BSE_INDICES, "Sensex: BSE indices (CSV)"),
     SelectChoice(FileFormat.NSE_INDICES, "Nifty: NSE indices (CSV)"),
     SelectChoice(FileFormat.NSE_BUNDLE, "Nifty and movers: NSE (ZIP)"),
@@ -27,19 +31,25 @@ FORMAT_CHOICES = [
 
 
 class UploadForm(CorrectionForm):
-    file_format = SelectField("Kind of file", choices=FORMAT_CHOICES, coerce=FileFormat)
+    file_format = SelectField(
+        "Kind of file",
+        [InputRequired("Choose the kind of file.")],
+        choices=FORMAT_CHOICES,
+        coerce=lambda value: FileFormat(value) if value else None,
+    )
     file = FileField("Exchange file", description=f"Up to {MAX_FILE_BYTES // 1024**2} MB.")
     trading_date = TextField[date | None](
         "Trading date",
         parse_day,
         is_required=False,
         widget=DATE_INPUT,
-        description="Needed only for a file that holds no date, such as BSE’s.",
+        description="Needed only for Nasdaq’s file, or a renamed one from BSE.",
     )
 
 
 @dataclass
 class UploadTarget(CorrectionTarget[UploadForm]):
+    file_name: str = ""
     content: bytes = b""
     stored_url: str = ""
 
@@ -61,7 +71,7 @@ class UploadTarget(CorrectionTarget[UploadForm]):
                 file_format=form.file_format.data,
                 content=self.content,
                 edition_date=edition.id,
-                trading_date=form.trading_date.data,
+                trading_date=_resolve_trading_date(self.file_name, form.trading_date.data),
             )
         except ExchangeFileError as error:
             raise FormError(format_sentence(str(error)), field_name="file") from error
@@ -73,6 +83,23 @@ class UploadTarget(CorrectionTarget[UploadForm]):
         for mover in market_data.movers:
             mover.price_source_url = self.stored_url
         _replace_movers(edition, market_data.movers)
+
+
+def _resolve_trading_date(file_name: str, entered_date: date | None) -> date | None:
+    """BSE's file is dated only by its name, so nothing else detects one from another day."""
+    match = BSE_FILE_NAME_PATTERN.match(file_name)
+    if match is None:
+        return entered_date
+    day, month, year = map(int, match.groups())
+    try:
+        name_date = date(year, month, day)
+    except ValueError:
+        return entered_date
+    if entered_date not in (None, name_date):
+        raise FormError(
+            f"The file is named for {name_date}, not {entered_date}.", field_name="file"
+        )
+    return name_date
 
 
 def _reject_older_figure(uploaded: MarketClose | Mover, saved: MarketClose | Mover) -> None:

@@ -31,7 +31,7 @@ class Comparison:
     texts: list[list[Segment]]
     source: list[Segment]
     excerpts: list[list[Segment]]
-    """The source's sentences that hold a matched figure; without any, its opening sentences."""
+    """The source's first sentence and those with a matched figure; without any, its opening."""
 
     def count_figures(self, highlight: Highlight) -> int:
         return sum(segment.highlight is highlight for text in self.texts for segment in text)
@@ -75,7 +75,10 @@ def _select_excerpts(source_text: str, figure_offsets: list[int]) -> list[Span]:
     ]
     title_end = source_text.find("\n")
     body_sentences = [(start, end) for start, end in sentences if start > title_end]
-    return matching_sentences or body_sentences[:OPENING_SENTENCE_COUNT] or sentences
+    if matching_sentences:
+        # The first sentence says what the figures are about.
+        return sorted({*body_sentences[:1], *matching_sentences})
+    return body_sentences[:OPENING_SENTENCE_COUNT] or sentences
 
 
 def _locate_sentences(text: str) -> list[Span]:

@@ -1,4 +1,4 @@
-{# Import these macros "with context": they read csrf_token, error and saved_values. #}
+{# Import these macros "with context": they read csrf_token, error and conflicting_values. #}
 {% from "shared/icons.html" import render_icon %}
 
 {% macro render_csrf_field() %}
@@ -27,8 +27,12 @@
   <div id="{{ field.id }}-messages">
     {% if field.errors %}
     <p class="field-error">{{ field.errors[0] }}</p>
-    {% elif error and error.code == "STALE_PAGE" and saved_values.get(field.name, field.data) != field.data %}
-    <p class="saved-value"><span class="strong">Latest version:</span> {{ "empty" if saved_values[field.name] is none else saved_values[field.name] }}</p>
+    {% elif field.name in conflicting_values | default({}) %}
+    {% set saved_value = conflicting_values[field.name] %}
+    <div class="saved-value">
+      <p><span class="strong">Latest version:</span> {{ "empty" if saved_value is none else saved_value }}</p>
+      <button class="button small outlined" type="button" data-saved-value-for="{{ field.id }}" value="{{ saved_value if saved_value is not none }}">Use this version</button>
+    </div>
     {% elif field.description %}
     <p class="caption">{{ field.description }}</p>
     {% endif %}
@@ -38,6 +42,9 @@
 
 {% macro render_checkbox(field) %}
 <label class="checkbox">{{ field() }}{{ field.label.text }}</label>
+{% if field.name in conflicting_values %}
+<p class="saved-value"><span class="strong">Latest version:</span> {{ "ticked" if conflicting_values[field.name] else "not ticked" }}</p>
+{% endif %}
 {% endmacro %}
 
 {% macro render_action(label, path, icon_name=none, class="button small outlined") %}
@@ -49,16 +56,16 @@
 
 {% macro render_confirmed_action(label, path, question, consequence, class="button small outlined") %}
 <div>
-  <button class="{{ class }}" type="button" popovertarget="{{ path }}">{{ label }}</button>
-  <div class="dialog" id="{{ path }}" role="alertdialog" aria-label="{{ question }}" popover>
+  <button class="{{ class }}" type="button" data-dialog-id="{{ path }}" aria-haspopup="dialog">{{ label }}</button>
+  <dialog class="dialog" id="{{ path }}" role="alertdialog" aria-label="{{ question }}" aria-describedby="{{ path }}-consequence" closedby="any">
     <form class="stack" method="post" action="{{ path }}">
       {{ render_csrf_field() }}
       <h2>{{ question }}</h2>
-      <p class="secondary">{{ consequence }}</p>
+      <p id="{{ path }}-consequence" class="secondary">{{ consequence }}</p>
       <button class="button">{{ label }}</button>
-      <button class="button outlined" type="button" popovertarget="{{ path }}" popovertargetaction="hide" autofocus>Cancel</button>
+      <button class="button outlined" formmethod="dialog" autofocus>Cancel</button>
     </form>
-  </div>
+  </dialog>
 </div>
 {% endmacro %}
 

@@ -5,7 +5,7 @@
 {% block title %}Choose a new password{% endblock %}
 
 {% block content %}
-{% call render_message_card("edit", self.title(), "This signs you in here, and out of every other browser.") %}
+{% call render_message_card("lock", self.title(), "This signs you in here, and out of every other browser.") %}
 <form class="stack form" method="post">
   {{ controls.render_csrf_field() }}
   {{ controls.render_field(form.new_password, autocomplete="new-password") }}

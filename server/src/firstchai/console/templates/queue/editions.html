@@ -24,7 +24,12 @@
       <a class="button" href="{{ edition_path }}">{{ "Open the edition" if entry.market_section.reviewed_at else "Review Stock Market" }}</a>
       <a class="button outlined" href="{{ edition_path }}/status">Run and delivery</a>
     </div>
-    {{ render_audio_retry(entry) if entry.needs_audio }}
+    {% if entry.needs_audio %}
+    <div class="inset row">
+      <p class="secondary">{{ "Readers hear the earlier recording." if entry.episode else "Readers can’t listen yet." }}</p>
+      {{ render_audio_retry(entry) }}
+    </div>
+    {% endif %}
     {% else %}
     {{ render_draft_actions(entry) }}
     {% if entry.edition %}<a class="link" href="{{ edition_path }}">Read the draft{{ render_icon("chevron") }}</a>{% endif %}

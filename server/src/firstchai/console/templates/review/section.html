@@ -3,6 +3,7 @@
 {% from "shared/components.html" import render_tag %}
 {% set is_market_section = section.id == "stock_market" %}
 {% set is_draft = edition.status == "draft" %}
+{% set awaits_review = is_market_section and not is_draft and not section.reviewed_at %}
 {% set edition_path = "/console/editions/" ~ edition.id %}
 {% set edit_verb = "Edit" if is_draft else "Correct" %}
 
@@ -36,6 +37,7 @@
       {% endif %}
     </p>
   </section>
+  {% if awaits_review %}<a class="skip-link button" href="#is_reviewed">Skip to the checkbox</a>{% endif %}
 </div>
 
 {% if is_market_section %}
@@ -44,11 +46,11 @@
 {% endif %}
 {% include "review/stories.html" %}
 
-{% if is_market_section and not is_draft and not section.reviewed_at %}
+{% if awaits_review %}
 <form class="review-bar row unwrapped" method="post" action="{{ edition_path }}">
   {{ controls.render_csrf_field() }}
   <input type="hidden" name="revision" value="{{ revision }}">
-  <label class="checkbox"><input type="checkbox" name="is_reviewed" value="y" required>Stock Market reviewed</label>
+  <label class="checkbox"><input id="is_reviewed" type="checkbox" name="is_reviewed" value="y" required>Stock Market reviewed</label>
   <button class="button small">Save</button>
 </form>
 {% endif %}

@@ -28,10 +28,26 @@ function setUpPreview(preview) {
   updatePreview()
 }
 
+function setUpDialogButton(button) {
+  const dialog = document.getElementById(button.dataset.dialogId)
+  button.addEventListener('click', () => dialog.showModal())
+}
+
+function setUpSavedValueButton(button) {
+  const field = document.getElementById(button.dataset.savedValueFor)
+  button.addEventListener('click', () => {
+    field.value = button.value
+    field.dispatchEvent(new Event('input'))
+    field.focus()
+    button.closest('.saved-value').remove()
+  })
+}
+
 // The second request of a double tap would be refused as stale, and hide the first one's success.
 function preventDoubleSubmit(form) {
   let submittedAt = -Infinity
   form.addEventListener('submit', (event) => {
+    if (event.submitter?.formMethod === 'dialog') return
     if (event.timeStamp - submittedAt < RESUBMIT_DELAY_MS) event.preventDefault()
     else submittedAt = event.timeStamp
   })
@@ -60,6 +76,8 @@ function removeNoticeFromUrl() {
 
 document.querySelectorAll('[data-counter-for]').forEach(setUpCounter)
 document.querySelectorAll('[data-preview-for]').forEach(setUpPreview)
+document.querySelectorAll('[data-dialog-id]').forEach(setUpDialogButton)
+document.querySelectorAll('[data-saved-value-for]').forEach(setUpSavedValueButton)
 document.querySelectorAll('form').forEach(preventDoubleSubmit)
 document.querySelectorAll('form[data-unsaved]').forEach(warnAboutUnsavedChanges)
 document.querySelector('[aria-invalid="true"]')?.focus()

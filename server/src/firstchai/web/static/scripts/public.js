@@ -1,17 +1,35 @@
 function setUpPlayer(player) {
   const audio = player.querySelector('audio')
   const playButton = player.querySelector('.play-button')
+  const status = player.querySelector('[role="status"]')
+  const description = status.textContent
 
   function showPlaybackState() {
     player.dataset.player = audio.paused ? 'paused' : 'playing'
     playButton.setAttribute('aria-label', audio.paused ? 'Play' : 'Pause')
   }
 
+  function showLoadError() {
+    audio.pause()
+    status.textContent = 'The audio didn’t load. Check your connection and tap play.'
+  }
+
+  function startPlayback() {
+    if (audio.error) {
+      const { currentTime } = audio
+      audio.load()
+      audio.currentTime = currentTime
+      status.textContent = description
+    }
+    audio.play().catch(showPlaybackState)
+  }
+
   playButton.addEventListener('click', (event) => {
     event.preventDefault()
-    if (audio.paused) audio.play()
+    if (audio.paused) startPlayback()
     else audio.pause()
   })
+  audio.addEventListener('error', showLoadError)
   audio.addEventListener('play', showPlaybackState)
   audio.addEventListener('pause', showPlaybackState)
 }

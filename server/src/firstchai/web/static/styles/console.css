@@ -23,8 +23,8 @@
   gap: 12px;
 }
 
-.title-bar h1 {
-  text-wrap: balance;
+.title-bar:only-child {
+  margin-bottom: 12px;
 }
 
 .columns {

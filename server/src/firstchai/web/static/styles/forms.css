@@ -87,10 +87,14 @@ textarea.control.tall {
 }
 
 .saved-value {
-  padding: 8px 12px;
+  padding: 12px;
   border-radius: var(--radius-inner);
   background: var(--warning-subtle);
   font-size: 0.875rem;
+}
+
+.saved-value .button {
+  margin-top: 8px;
 }
 
 .checkbox {
@@ -130,6 +134,7 @@ textarea.control.tall {
 
 .dialog {
   width: min(100%, 27rem);
+  max-width: none;
   margin: auto;
   padding: 24px;
   border: 0;
@@ -137,12 +142,6 @@ textarea.control.tall {
   background: var(--card);
   color: inherit;
   box-shadow: var(--floating-shadow);
-  pointer-events: auto;
-}
-
-/* A popover is not modal, so a tap that dismisses it would also reach the page behind. */
-body:has(.dialog:popover-open) {
-  pointer-events: none;
 }
 
 .dialog::backdrop {
@@ -151,7 +150,7 @@ body:has(.dialog:popover-open) {
 
 .toast {
   position: fixed;
-  inset: auto 16px 88px;
+  inset: auto 16px 16px;
   z-index: 2;
   display: flex;
   align-items: center;
@@ -166,6 +165,10 @@ body:has(.dialog:popover-open) {
   box-shadow: var(--floating-shadow);
   pointer-events: none;
   animation: fade-out 300ms 5s forwards;
+}
+
+body:has(.review-bar) .toast {
+  bottom: 88px;
 }
 
 @keyframes fade-out {

@@ -27,7 +27,7 @@
     <a class="play-button" href="/audio/{{ episode.id }}.mp3" aria-label="Play">{{ render_icon("play") }}{{ render_icon("pause") }}</a>
     <div>
       <p class="card-title">Listen in {{ [(episode.duration_sec / 60) | round | int, 1] | max }} min</p>
-      <p class="caption">{{ edition.list_stories() | length | format_count("story", "stories") }}, read by an AI voice</p>
+      <p class="caption" role="status">{{ edition.list_stories() | length | format_count("story", "stories") }}, read by an AI voice</p>
     </div>
     {{ render_audio(episode) }}
   </div>
@@ -69,8 +69,9 @@
     {% for correction in story.corrections %}{{ render_correction(correction) }}{% endfor %}
     <p class="sources">
       {{ render_source_link(story.source_name, story.source_url) }}
-      {% if story.other_sources %}<span class="caption">Also in</span>{% endif %}
-      {% for source in story.other_sources %}{{ render_source_link(source.name, source.url) }}{% endfor %}
+      {% for source in story.other_sources %}
+      <span class="caption">{{ "Also in" if loop.first }} {{ render_source_link(source.name, source.url) }}</span>
+      {% endfor %}
     </p>
   </article>
   {% endfor %}
