@@ -11,6 +11,7 @@ from firstchai.api.body_limit import BodyLimitMiddleware
 from firstchai.api.content_cache import ContentCache
 from firstchai.api.error_handlers import register_error_handlers
 from firstchai.api.health import router as health_router
+from firstchai.api.no_store import NoStoreMiddleware
 from firstchai.api.schema import ErrorResponse
 from firstchai.audio.router import router as audio_router
 from firstchai.console.application import mount_console
@@ -63,6 +64,7 @@ def create_api() -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(NoStoreMiddleware)
     register_error_handlers(api)
     for router in API_ROUTERS:
         api.include_router(router)
