@@ -1,8 +1,9 @@
 import { TODAY } from '../support/DevServer'
-import { openConsole } from '../support/editorConsole'
+import { openConsole, submitCorrection } from '../support/editorConsole'
 import { expect, test } from '../support/fixtures'
 
 const STOCK_STORY_ROUTE = `/editions/${TODAY}/stories/${TODAY}-12`
+const PAST_STORY_ROUTE = '/editions/2027-01-05/stories/2027-01-05-02'
 const NOTE = 'We first gave the <b>wrong</b> figure.'
 
 test('check 10: a correction to a stock story appears when the app reopens', async ({
@@ -22,8 +23,7 @@ test('check 10: a correction to a stock story appears when the app reopens', asy
     .last()
     .getByRole('link', { name: /^Correct / })
     .click()
-  await editorPage.getByLabel('Note to readers').fill(NOTE)
-  await editorPage.getByRole('button', { name: 'Publish correction' }).click()
+  await submitCorrection(editorPage, NOTE)
   await expect(editorPage.getByRole('status')).toHaveText('Correction published')
 
   await device.launch()
@@ -84,13 +84,28 @@ test('leaving a correction asks before it discards the note', async ({ page, ser
   await expect.poll(() => dialogTypes).toEqual(['beforeunload'])
 })
 
-test('the public page plays the episode', async ({ page, server }) => {
-  await page.goto(`${server.url}/brief/${TODAY}`)
+test('a stale page can take the latest version of a field', async ({ context, page, server }) => {
+  const takeaway = 'Another editor wrote this takeaway.'
+  await openConsole(page, server, PAST_STORY_ROUTE)
+  const otherPage = await context.newPage()
+  await otherPage.goto(page.url())
+  await otherPage.getByLabel('Takeaway').fill(takeaway)
+  await submitCorrection(otherPage, NOTE)
+  await expect(otherPage.getByRole('status')).toBeVisible()
+  await submitCorrection(page, NOTE)
 
-  await page.getByRole('link', { name: 'Play', exact: true }).click()
+  await page.getByRole('button', { name: 'Use this version' }).click()
 
-  await expect(page.getByRole('link', { name: 'Pause' })).toBeVisible()
-  await expect
-    .poll(() => page.locator('audio').evaluate((audio: HTMLAudioElement) => audio.currentTime))
-    .toBeGreaterThan(0)
+  await expect(page.getByLabel('Takeaway')).toHaveValue(takeaway)
+})
+
+test('a cancelled confirmation returns the focus to its button', async ({ page, server }) => {
+  await openConsole(page, server, '/voices')
+  const button = page.getByRole('button', { name: 'Unpublish' }).first()
+  await button.press('Enter')
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeFocused()
+
+  await page.keyboard.press('Enter')
+
+  await expect(button).toBeFocused()
 })

@@ -17,3 +17,8 @@ export async function openConsole(page: Page, server: DevServer, route = '/'): P
   await submitSignInForm(page)
   await page.waitForURL(url)
 }
+
+export async function submitCorrection(page: Page, note: string): Promise<void> {
+  await page.getByLabel('Note to readers').fill(note)
+  await page.getByRole('button', { name: 'Publish correction' }).click()
+}

@@ -1,6 +1,7 @@
 {% extends "layout.html" %}
 {% from "shared/components.html" import render_message_card %}
 {% set navigation_item = "" %}
+{% set labels_by_name = {"change_pct": "Change, %", "source_url": "Source link", "url": "Link", "text": "Transcript"} %}
 
 {% block title %}{{ page.title }}{% endblock %}
 
@@ -23,7 +24,7 @@
 <div class="inset stack tight">
   <h2 class="label">Copy what you typed</h2>
   {% for name, value in typed_values.items() %}
-  <label class="field strong">{{ name | replace("_", " ") | capitalize }}<textarea class="control" readonly>{{ value }}</textarea></label>
+  <label class="field strong">{{ labels_by_name.get(name) or name | replace("_", " ") | capitalize }}<textarea class="control" readonly>{{ value }}</textarea></label>
   {% endfor %}
 </div>
 {% endif %}

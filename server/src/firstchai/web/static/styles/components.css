@@ -43,6 +43,7 @@
   margin: 6vh auto 0;
   padding: 24px;
   gap: 16px;
+  text-wrap: pretty;
 }
 
 .message-card > .link {

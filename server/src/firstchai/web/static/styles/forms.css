@@ -51,6 +51,12 @@ textarea.control {
   field-sizing: content;
 }
 
+textarea.control[readonly] {
+  min-height: 0;
+  border-color: transparent;
+  resize: none;
+}
+
 textarea.control.tall {
   min-height: 14rem;
 }
