@@ -16,6 +16,18 @@ test('the Voices tab opens a credited long read', async ({ device, page, server 
   )
 })
 
+test('pressing the current tab scrolls to the top', async ({ device, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await device.launch('/voices')
+  await page.getByRole('heading', { name: 'Weekend essays' }).scrollIntoViewIfNeeded()
+  const title = page.getByRole('heading', { name: 'Voices' })
+  await expect(title).not.toBeInViewport()
+
+  await page.getByRole('tab', { name: 'Voices' }).click()
+
+  await expect(title).toBeInViewport()
+})
+
 test('the progress bar is full at the end of a piece', async ({ device, page, server }) => {
   const piece = (await fetchVoicesWeek(server, THIS_WEEK)).pieces.at(-1)!
   await device.launch(`/voices/${piece.id}`)
@@ -30,7 +42,7 @@ test('the progress bar is full at the end of a piece', async ({ device, page, se
 test('a piece reads offline although Voices was never opened', async ({ device, page, server }) => {
   const piece = (await fetchVoicesWeek(server, THIS_WEEK)).pieces[0]!
   await device.launch()
-  await waitForStoredQueries(page, 'voicesWeek', 1)
+  await waitForStoredQueries(page, 'voicesWeek', 2)
   await device.setAirplaneMode(true)
 
   await device.launch('/voices')

@@ -2,9 +2,8 @@ import { type ReactElement, useState } from 'react'
 
 import { Banner } from '@/components/ui/Banner'
 import { ErrorState } from '@/components/ui/ErrorState'
-import { Screen } from '@/components/ui/Screen'
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { StaleContentBanner } from '@/components/ui/StaleContentBanner'
+import { TabScreen } from '@/components/ui/TabScreen'
 import { TitleHeader } from '@/components/ui/TitleHeader'
 import { strings } from '@/i18n'
 import { evictFromList } from '@/lib/leagues/cache'
@@ -50,22 +49,20 @@ export function LeaguesScreen(): ReactElement {
   }
 
   return (
-    <Screen hasGlow>
-      <ScreenScrollView onRefresh={query.refetch}>
-        <TitleHeader title={title} overline={formatLongDate(today)} />
-        <StaleContentBanner query={query} updatedAt={list?.asOf} />
-        {list?.removals.map(({ id, name }) => (
-          <Banner
-            key={id}
-            icon="information-circle-outline"
-            message={removed(name)}
-            action={{ label: dismiss, onPress: () => evictFromList(queryClient, id) }}
-          />
-        ))}
-        {renderContent()}
-      </ScreenScrollView>
+    <TabScreen onRefresh={query.refetch}>
+      <TitleHeader title={title} overline={formatLongDate(today)} />
+      <StaleContentBanner query={query} updatedAt={list?.asOf} />
+      {list?.removals.map(({ id, name }) => (
+        <Banner
+          key={id}
+          icon="information-circle-outline"
+          message={removed(name)}
+          action={{ label: dismiss, onPress: () => evictFromList(queryClient, id) }}
+        />
+      ))}
+      {renderContent()}
       <CreateSheet isOpen={activeSheet === 'create'} onClose={closeSheet} onSuccess={showLeague} />
       <JoinSheet isOpen={activeSheet === 'join'} onClose={closeSheet} onSuccess={showLeague} />
-    </Screen>
+    </TabScreen>
   )
 }

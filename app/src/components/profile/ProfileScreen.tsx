@@ -7,9 +7,8 @@ import { SavedStoriesRow } from '@/components/saved/SavedStoriesRow'
 import { Banner } from '@/components/ui/Banner'
 import { Icon } from '@/components/ui/Icon'
 import { ListGroup } from '@/components/ui/ListGroup'
-import { Screen } from '@/components/ui/Screen'
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { StaleContentBanner } from '@/components/ui/StaleContentBanner'
+import { TabScreen } from '@/components/ui/TabScreen'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
 import { useProfileQuery } from '@/lib/account/queries'
@@ -26,38 +25,36 @@ export function ProfileScreen(): ReactElement {
   const isUnavailable = !profile && query.errorUpdateCount > 0
   const { retry, retrying } = strings.common.staleContent
   return (
-    <Screen hasGlow>
-      <ScreenScrollView onRefresh={query.refetch}>
-        <ProfileHeader />
-        <StaleContentBanner query={query} />
-        {isUnavailable && (
-          <Banner
-            tone="warning"
-            icon="cloud-offline-outline"
-            message={strings.profile.unavailable}
-            action={{ label: query.isFetching ? retrying : retry, onPress: query.refetch }}
-          />
-        )}
-        {profile || isUnavailable ? (
-          <>
-            <StatsCard profile={profile} />
-            {profile && <BadgeGrid profile={profile} />}
-          </>
-        ) : (
-          <ProfileSkeleton />
-        )}
-        <ListGroup>
-          <SavedStoriesRow />
-          <RecoveryCodeRow />
-        </ListGroup>
-        <View style={styles.warning}>
-          <Icon name="information-circle-outline" size={18} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" style={styles.warningText}>
-            {strings.profile.reinstallWarning}
-          </Text>
-        </View>
-      </ScreenScrollView>
-    </Screen>
+    <TabScreen onRefresh={query.refetch}>
+      <ProfileHeader />
+      <StaleContentBanner query={query} />
+      {isUnavailable && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={strings.profile.unavailable}
+          action={{ label: query.isFetching ? retrying : retry, onPress: query.refetch }}
+        />
+      )}
+      {profile || isUnavailable ? (
+        <>
+          <StatsCard profile={profile} />
+          {profile && <BadgeGrid profile={profile} />}
+        </>
+      ) : (
+        <ProfileSkeleton />
+      )}
+      <ListGroup>
+        <SavedStoriesRow />
+        <RecoveryCodeRow />
+      </ListGroup>
+      <View style={styles.warning}>
+        <Icon name="information-circle-outline" size={18} color="textSecondary" />
+        <Text variant="caption" color="textSecondary" style={styles.warningText}>
+          {strings.profile.reinstallWarning}
+        </Text>
+      </View>
+    </TabScreen>
   )
 }
 

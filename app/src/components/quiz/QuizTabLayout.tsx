@@ -1,8 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
 
-import { Screen } from '@/components/ui/Screen'
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
+import { TabScreen } from '@/components/ui/TabScreen'
 import { TitleHeader } from '@/components/ui/TitleHeader'
 import { strings } from '@/i18n'
 import { removeDailyAttempts } from '@/lib/quiz/attemptsStore'
@@ -22,20 +21,18 @@ export function QuizTabLayout({ headerAction, children }: Props): ReactElement {
     ({ date, status }) => date < today && status !== 'counted',
   )
   return (
-    <Screen hasGlow>
-      <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
-        <TitleHeader title={strings.quiz.title} overline={formatLongDate(today)}>
-          {headerAction}
-        </TitleHeader>
-        {earlierAttempts.map((attempt) => (
-          <AttemptBanner
-            key={attempt.id}
-            attempt={attempt}
-            onDismiss={() => removeDailyAttempts(attempt.date)}
-          />
-        ))}
-        {children}
-      </ScreenScrollView>
-    </Screen>
+    <TabScreen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <TitleHeader title={strings.quiz.title} overline={formatLongDate(today)}>
+        {headerAction}
+      </TitleHeader>
+      {earlierAttempts.map((attempt) => (
+        <AttemptBanner
+          key={attempt.id}
+          attempt={attempt}
+          onDismiss={() => removeDailyAttempts(attempt.date)}
+        />
+      ))}
+      {children}
+    </TabScreen>
   )
 }

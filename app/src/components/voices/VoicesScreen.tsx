@@ -2,9 +2,8 @@ import type { ReactElement } from 'react'
 
 import { ErrorState } from '@/components/ui/ErrorState'
 import { IconButton } from '@/components/ui/IconButton'
-import { Screen } from '@/components/ui/Screen'
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView'
 import { StaleContentBanner } from '@/components/ui/StaleContentBanner'
+import { TabScreen } from '@/components/ui/TabScreen'
 import { TileGridSkeleton } from '@/components/ui/TileGridSkeleton'
 import { TitleHeader } from '@/components/ui/TitleHeader'
 import { strings } from '@/i18n'
@@ -21,36 +20,31 @@ export function VoicesScreen(): ReactElement {
   const { query, links, changeWeek } = useWeekNavigation()
   const { title, subtitle, previousWeek, nextWeek } = strings.voices
   return (
-    <Screen hasGlow>
-      <ScreenScrollView onRefresh={query.refetch}>
-        <TitleHeader
-          title={title}
-          overline={links ? formatWeekRange(links.weekOf, today) : subtitle}
-        >
-          <IconButton
-            icon="chevron-back"
-            label={previousWeek}
-            isDisabled={!links?.previousWeek}
-            onPress={() => changeWeek('previousWeek')}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label={nextWeek}
-            isDisabled={!links?.nextWeek}
-            onPress={() => changeWeek('nextWeek')}
-          />
-        </TitleHeader>
-        <StaleContentBanner query={query} />
-        {query.isPending && <TileGridSkeleton tileHeight={204} />}
-        {query.isLoadingError && <ErrorState error={query.error} onRetry={query.refetch} />}
-        {query.data && (
-          <WeekPieces
-            week={query.data}
-            isStale={query.isError || !isOnline}
-            onRefresh={query.refetch}
-          />
-        )}
-      </ScreenScrollView>
-    </Screen>
+    <TabScreen onRefresh={query.refetch}>
+      <TitleHeader title={title} overline={links ? formatWeekRange(links.weekOf, today) : subtitle}>
+        <IconButton
+          icon="chevron-back"
+          label={previousWeek}
+          isDisabled={!links?.previousWeek}
+          onPress={() => changeWeek('previousWeek')}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={nextWeek}
+          isDisabled={!links?.nextWeek}
+          onPress={() => changeWeek('nextWeek')}
+        />
+      </TitleHeader>
+      <StaleContentBanner query={query} />
+      {query.isPending && <TileGridSkeleton tileHeight={204} />}
+      {query.isLoadingError && <ErrorState error={query.error} onRetry={query.refetch} />}
+      {query.data && (
+        <WeekPieces
+          week={query.data}
+          isStale={query.isError || !isOnline}
+          onRefresh={query.refetch}
+        />
+      )}
+    </TabScreen>
   )
 }
