@@ -93,7 +93,7 @@ export const quiz = {
         ? 'It starts today, once your answers count.'
         : `Today makes it ${days}, once your answers count.`,
     unconfirmed: (days: number, date: string): string =>
-      `It was ${formatCount(days, 'day')} on ${date}. Connect to see if it still stands.`,
+      `It was ${formatCount(days, 'day')} on ${date}. Connect to update it.`,
     best: (days: number): string => `Best: ${days}`,
     days: {
       counted: 'played',

@@ -23,7 +23,7 @@ test('a stale streak that includes yesterday is current', () => {
 test('a stale streak with a gap is dated instead of current', () => {
   expect(summariseStreak(createStreakProfile(6, '2027-01-06'), OFFLINE)).toEqual({
     title: 'Your streak',
-    note: 'It was 6 days on Wed 6 Jan. Connect to see if it still stands.',
+    note: 'It was 6 days on Wed 6 Jan. Connect to update it.',
   })
 })
 
