@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto'
-
-import { TODAY } from '../support/DevServer'
 import { fetchEdition, getStory } from '../support/editions'
 import { expect, test } from '../support/fixtures'
 import { waitForStoredQueries } from '../support/queryStorage'
+import { submitScore } from '../support/quizzes'
 
 const TILE_LABEL_PATTERN = /^\w+day, \d+ January\. /
 
@@ -17,15 +15,13 @@ test('a calendar day opens its edition', async ({ device, page, server }) => {
   await expect(page.getByRole('article').getByText(story.headline)).toBeVisible()
 })
 
-test('a tile shows the score of a played quiz', async ({ device, page, server }) => {
-  const { quizId } = await fetchEdition(server, TODAY)
-  const attempt = { id: randomUUID(), quizId, answers: [0, 1, 2, 3, 0], durationMs: 40_000 }
-  const { score } = await device.sendRequest('POST', '/attempts', attempt)
+test('a tile shows the score of a played quiz', async ({ device, page }) => {
+  await submitScore(device, 3, 40_000)
 
   await device.launch('/archive')
 
   const tile = page.getByRole('button', { name: 'Friday, 8 January. ' })
-  await expect(tile).toContainText(`Quiz: ${score}/5`)
+  await expect(tile).toContainText('Quiz: 3/5')
 })
 
 test('offline and never opened, the Archive lists seven editions', async ({ device, page }) => {

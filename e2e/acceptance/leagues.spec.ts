@@ -9,7 +9,10 @@ import {
 } from '../support/leagues'
 import { completeOnboarding } from '../support/onboarding'
 
-test('after a fresh install, Leagues is empty with prompts', async ({ freshDevice, page }) => {
+test('check 1: after a fresh install, Leagues is empty with prompts', async ({
+  freshDevice,
+  page,
+}) => {
   await freshDevice.launch()
   await completeOnboarding(page, 'early_bird')
 
@@ -20,7 +23,7 @@ test('after a fresh install, Leagues is empty with prompts', async ({ freshDevic
   await expect(page.getByRole('button', { name: 'Join a league' })).toBeVisible()
 })
 
-test('a second device joins a new league with its lower-case code', async ({
+test('check 8: a second device joins a new league with its lower-case code', async ({
   device,
   page,
   installOtherDevice,
@@ -40,7 +43,7 @@ test('a second device joins a new league with its lower-case code', async ({
   await expect(page.getByRole('listitem')).toHaveText([/early_bird/, /filter_kaapi/])
 })
 
-test('joining a league of 300 shows "League is full"', async ({ device, page }) => {
+test('check 9: joining a league of 300 shows "League is full"', async ({ device, page }) => {
   await device.launch('/leagues')
 
   await submitInviteCode(page, FULL_LEAGUE_CODE)

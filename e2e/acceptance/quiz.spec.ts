@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test'
 
+import { openConsole } from '../support/editorConsole'
 import { expect, test } from '../support/fixtures'
 import { completeOnboarding } from '../support/onboarding'
 import {
@@ -98,6 +99,30 @@ test('check 12: Share score gives the score out of 5 and the date', async ({
   )
 })
 
+for (const { chosenLetter, correctIndex } of [
+  { chosenLetter: 'A', correctIndex: 3 },
+  { chosenLetter: 'D', correctIndex: 0 },
+]) {
+  test(`choosing ${chosenLetter} scrolls to an off-screen correct option`, async ({
+    device,
+    page,
+    server,
+  }) => {
+    const quiz = await fetchQuiz(server)
+    const options = [...'ABCD'].map((letter) => `Option ${letter} ${'is very long '.repeat(12)}`)
+    Object.assign(quiz.questions[0]!, { options, correctIndex })
+    await page.route(server.url + QUIZ_ROUTE, (route) => route.fulfill({ json: quiz }))
+    await page.setViewportSize({ width: 320, height: 568 })
+    // With a screen reader, the reveal stays on screen.
+    await device.setOptions({ isScreenReaderEnabled: true })
+    await device.launch(QUIZ_ROUTE)
+
+    await page.getByRole('button', { name: `Option ${chosenLetter}` }).click()
+
+    await expect(page.getByRole('button', { name: /Correct$/ })).toBeInViewport({ ratio: 1 })
+  })
+}
+
 test('closing the app resumes the attempt with its answers', async ({ device, page, server }) => {
   const quiz = await fetchQuiz(server)
   await device.launch(QUIZ_ROUTE)
@@ -147,4 +172,27 @@ test('an attempt counts by itself once the server recovers', async ({ device, pa
   await server.clearFaults()
 
   await expect(getHeading(page, '1-day streak')).toBeVisible()
+})
+
+// Voiding is permanent, so no other test plays the quiz of 1 January.
+test('a question that an editor voids adds its point to a past score', async ({
+  context,
+  device,
+  page,
+  server,
+}) => {
+  const quiz = await fetchQuiz(server, '2027-01-01')
+  const { sectionId, text } = quiz.questions[2]!
+  await playPastQuizzes(device, server, [1])
+  const editorPage = await context.newPage()
+  await openConsole(editorPage, server, `/editions/${quiz.editionId}?section=${sectionId}`)
+  const article = editorPage.getByRole('article').filter({ hasText: text })
+
+  await article.getByText('Quiz question').click()
+  await article.getByRole('button', { name: 'Void question' }).click()
+  await article.getByRole('alertdialog').getByRole('button', { name: 'Void question' }).click()
+  await expect(editorPage.getByRole('status')).toContainText('Question voided')
+  await device.launch('/archive')
+
+  await expect(page.getByText('Quiz: 5/5')).toBeVisible()
 })

@@ -1,19 +1,13 @@
 import { captureScreen } from '../support/captureScreen'
 import { captureWhenVisible } from '../support/captureWhenVisible'
 import { test } from '../support/fixtures'
+import { holdRequests } from '../support/holdRequests'
 import { createLongText } from '../support/longText'
 import { waitForStoredQueries } from '../support/queryStorage'
+import { playPastQuizzes } from '../support/quizzes'
 
-const SCORES = { '2027-01-07': 5, '2027-01-06': 3, '2027-01-05': 4, '2027-01-03': 4 }
-
-test('archive', async ({ device, page }) => {
-  const attempts = Object.entries(SCORES).map(([date, score]) => ({
-    id: date,
-    date,
-    score,
-    status: 'counted',
-  }))
-  await device.writeStore('attempts', { attempts })
+test('archive', async ({ device, page, server }) => {
+  await playPastQuizzes(device, server, [3, 5, 6, 7])
   await device.launch('/archive')
   await captureWhenVisible(device, page.getByText('Fri 1 Jan'), 'archive/month')
   await page.getByRole('button', { name: 'Previous month' }).click()
@@ -25,9 +19,11 @@ test('archive', async ({ device, page }) => {
 })
 
 test('archive while loading and after a failure', async ({ device, page, server }) => {
-  await server.addFault({ pathPrefix: '/editions', delayMs: 9_000, statusCode: 503 })
+  await server.addFault({ pathPrefix: '/editions', statusCode: 503 })
+  const releaseRequests = await holdRequests(page, `${server.url}/**`)
   await device.launch('/archive')
   await captureWhenVisible(device, page.getByRole('progressbar'), 'archive/loading')
+  releaseRequests()
   await captureWhenVisible(device, page.getByText('Try again'), 'archive/error')
 })
 
@@ -57,10 +53,12 @@ test('search', async ({ device, page }) => {
 })
 
 test('search while loading and after a failure', async ({ device, page, server }) => {
-  await server.addFault({ pathPrefix: '/stories', delayMs: 9_000, statusCode: 503 })
+  await server.addFault({ pathPrefix: '/stories', statusCode: 503 })
+  const releaseRequests = await holdRequests(page, `${server.url}/**`)
   await device.launch('/archive')
   await page.getByRole('searchbox').fill('bank')
   await captureWhenVisible(device, page.getByRole('progressbar'), 'search/loading')
+  releaseRequests()
   await captureWhenVisible(device, page.getByText('Try again'), 'search/error')
 })
 

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test'
 
 import { captureScreen } from '../support/captureScreen'
+import { captureWhenVisible } from '../support/captureWhenVisible'
 import type { Device } from '../support/Device'
 import type { DevServer } from '../support/DevServer'
 import { expect, test } from '../support/fixtures'
+import { holdRequests } from '../support/holdRequests'
 import {
   createApiUser,
   createLeague,
@@ -14,9 +16,9 @@ import {
   SAMPLE_LEAGUE_CODE,
   selectLeagueOption,
   submitInviteCode,
-  submitScore,
-  waitForStoredRanking,
 } from '../support/leagues'
+import { waitForStoredQueries } from '../support/queryStorage'
+import { submitScore } from '../support/quizzes'
 
 const LONGEST_LEAGUE_NAME = 'Thiruvananthapuram Morning Markets Forum'
 const RIVALS = [
@@ -44,12 +46,10 @@ async function closeSheet(page: Page): Promise<void> {
 
 test('creating a first league', async ({ device, page }) => {
   await device.launch('/leagues')
-  await expect(page.getByText('Who knows the news best?')).toBeVisible()
-  await captureScreen(device, 'leagues/empty')
+  await captureWhenVisible(device, page.getByText('Who knows the news best?'), 'leagues/empty')
 
   await submitInviteCode(page, FULL_LEAGUE_CODE)
-  await expect(page.getByText('League is full')).toBeVisible()
-  await captureScreen(device, 'leagues/join-error')
+  await captureWhenVisible(device, page.getByText('League is full'), 'leagues/join-error')
   await closeSheet(page)
 
   await page.getByRole('button', { name: 'Create a league' }).click()
@@ -57,14 +57,12 @@ test('creating a first league', async ({ device, page }) => {
   await captureScreen(device, 'leagues/create')
 
   await page.getByRole('button', { name: 'Create league' }).click()
-  await expect(getLiveLabel(page)).toBeVisible()
-  await captureScreen(device, 'leagues/created')
+  await captureWhenVisible(device, getLiveLabel(page), 'leagues/created')
 })
 
 test('invite link', async ({ device, page }) => {
   await device.launch(`/join/${SAMPLE_LEAGUE_CODE}`)
-  await expect(page.getByRole('dialog')).toBeVisible()
-  await captureScreen(device, 'leagues/invite-link')
+  await captureWhenVisible(device, page.getByRole('dialog'), 'leagues/invite-link')
 })
 
 test('list and ranking', async ({ device, page, server }) => {
@@ -72,20 +70,16 @@ test('list and ranking', async ({ device, page, server }) => {
   await device.sendRequest('POST', '/leagues/join', { code: SAMPLE_LEAGUE_CODE })
   await createLeague(LONGEST_LEAGUE_NAME, device, [createApiUser(server, 'Amma')])
   await device.launch('/leagues')
-  await expect(page.getByText('Product team')).toBeVisible()
-  await captureScreen(device, 'leagues/list-unplayed')
+  await captureWhenVisible(device, page.getByText('Product team'), 'leagues/list-unplayed')
 
   await page.getByText('Product team').click()
-  await expect(getLiveLabel(page)).toBeVisible()
-  await captureScreen(device, 'leagues/today-unplayed')
+  await captureWhenVisible(device, getLiveLabel(page), 'leagues/today-unplayed')
 
   await submitScore(device, 4, 41_000)
-  await expect(page.getByText('6 of 8 have played')).toBeVisible()
-  await captureScreen(device, 'leagues/today')
+  await captureWhenVisible(device, page.getByText('6 of 8 have played'), 'leagues/today')
 
   await page.getByRole('button', { name: 'Back' }).click()
-  await expect(page.getByText('You lead with 4/5')).toBeVisible()
-  await captureScreen(device, 'leagues/list')
+  await captureWhenVisible(device, page.getByText('You lead with 4/5'), 'leagues/list')
 
   await page.getByText('Third Floor Chai Club').click()
   await page.getByRole('radio', { name: 'This week' }).click()
@@ -137,8 +131,11 @@ test('owner actions', async ({ device, page, server }) => {
   await page.getByRole('button', { name: 'Remove Desk 12' }).click()
   await device.setAirplaneMode(true)
   await page.getByRole('button', { name: 'Remove member' }).click()
-  await expect(page.getByText('We can’t reach First Chai')).toBeVisible()
-  await captureScreen(device, 'leagues/remove-member-failed')
+  await captureWhenVisible(
+    device,
+    page.getByText('We can’t reach First Chai'),
+    'leagues/remove-member-failed',
+  )
 })
 
 test('offline', async ({ device, page, server }) => {
@@ -146,14 +143,13 @@ test('offline', async ({ device, page, server }) => {
   await submitScore(device, 4, 41_000)
   await device.launch('/leagues')
   await page.getByText('Product team').click()
-  await waitForStoredRanking(page)
+  await waitForStoredQueries(page, 'leagues', 2)
   await device.setAirplaneMode(true)
   await captureScreen(device, 'leagues/offline')
 
   await server.setClock('2027-01-11T07:12:00+05:30')
   await device.launch('/leagues')
-  await expect(page.getByText('8 members')).toBeVisible()
-  await captureScreen(device, 'leagues/list-earlier-day')
+  await captureWhenVisible(device, page.getByText('8 members'), 'leagues/list-earlier-day')
 
   await page.getByText('Product team').click()
   await captureScreen(device, 'leagues/offline-earlier-day')
@@ -168,12 +164,14 @@ test('deleted leagues', async ({ device, page, server }) => {
   await device.launch('/leagues')
   await page.getByText('Product team').click()
   for (const { id } of leagues) await owner.sendRequest('DELETE', `/leagues/${id}`)
-  await expect(page.getByText('You’re no longer in this league')).toBeVisible()
-  await captureScreen(device, 'leagues/removed')
+  await captureWhenVisible(
+    device,
+    page.getByText('You’re no longer in this league'),
+    'leagues/removed',
+  )
 
   await page.getByRole('button', { name: 'Go to Leagues' }).click()
-  await expect(page.getByRole('button', { name: 'OK' })).toBeVisible()
-  await captureScreen(device, 'leagues/list-removed')
+  await captureWhenVisible(device, page.getByRole('button', { name: 'OK' }), 'leagues/list-removed')
 })
 
 for (const [screen, route] of Object.entries({
@@ -181,14 +179,20 @@ for (const [screen, route] of Object.entries({
   ranking: '/leagues/00000000-0000-4000-8000-000000000000',
 })) {
   test(`${screen} loading and error`, async ({ device, page, server }) => {
-    await page.route(`${server.url}/**`, () => {})
+    await holdRequests(page, `${server.url}/**`)
     await device.launch(route)
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible()
-    await captureScreen(device, `leagues/${screen}-loading`)
+    await captureWhenVisible(
+      device,
+      page.getByRole('progressbar', { name: 'Loading' }),
+      `leagues/${screen}-loading`,
+    )
 
     await device.setAirplaneMode(true)
     await device.launch(route)
-    await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible()
-    await captureScreen(device, `leagues/${screen}-error`)
+    await captureWhenVisible(
+      device,
+      page.getByRole('heading', { name: 'No connection' }),
+      `leagues/${screen}-error`,
+    )
   })
 }

@@ -1,12 +1,13 @@
 import { captureScreen } from '../support/captureScreen'
-import { expect, test } from '../support/fixtures'
+import { captureWhenVisible } from '../support/captureWhenVisible'
+import { test } from '../support/fixtures'
+import { holdRequests } from '../support/holdRequests'
 import { playPastQuizzes } from '../support/quizzes'
 
 test('profile with a streak', async ({ device, page, server }) => {
   await playPastQuizzes(device, server, [2, 3, 4, 5, 6, 7, 8])
   await device.launch('/profile')
-  await expect(page.getByText('2 of 5')).toBeVisible()
-  await captureScreen(device, 'profile/streak')
+  await captureWhenVisible(device, page.getByText('2 of 5'), 'profile/streak')
   await page.getByRole('button', { name: '30-day streak' }).click()
   await captureScreen(device, 'profile/badge')
 })
@@ -19,10 +20,14 @@ test('a new profile with a maximum-length nickname', async ({ freshDevice, page 
 })
 
 test('profile while loading and without a server', async ({ device, page, server }) => {
-  await server.addFault({ pathPrefix: '/users', delayMs: 8_000, statusCode: 503 })
+  await server.addFault({ pathPrefix: '/users', statusCode: 503 })
+  const releaseRequests = await holdRequests(page, `${server.url}/users/me`)
   await device.launch('/profile')
-  await expect(page.getByRole('progressbar')).toBeVisible()
-  await captureScreen(device, 'profile/loading')
-  await expect(page.getByText('We can’t load your streak')).toBeVisible()
-  await captureScreen(device, 'profile/unavailable')
+  await captureWhenVisible(device, page.getByRole('progressbar'), 'profile/loading')
+  releaseRequests()
+  await captureWhenVisible(
+    device,
+    page.getByText('We can’t load your streak'),
+    'profile/unavailable',
+  )
 })

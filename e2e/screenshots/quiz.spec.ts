@@ -1,10 +1,13 @@
 import path from 'node:path'
 
-import { captureScreen, SCREENSHOT_DIRECTORY } from '../support/captureScreen'
+import { SCREENSHOT_DIRECTORY } from '../support/captureScreen'
+import { captureWhenVisible } from '../support/captureWhenVisible'
 import type { Device } from '../support/Device'
 import { TODAY } from '../support/DevServer'
 import { fetchEdition, overrideEdition } from '../support/editions'
 import { expect, test } from '../support/fixtures'
+import { holdRequests } from '../support/holdRequests'
+import { createLongText } from '../support/longText'
 import {
   answerQuestions,
   fetchQuiz,
@@ -13,11 +16,8 @@ import {
   QUIZ_ROUTE,
 } from '../support/quizzes'
 
-const LONG_TEXT = 'Thiruvananthapuram Semiconductor and its ₹1,24,500 crore order '.repeat(3)
-
-async function captureWithText(device: Device, text: string, name: string): Promise<void> {
-  await expect(device.page.getByText(text).filter({ visible: true }).first()).toBeVisible()
-  await captureScreen(device, `quiz/${name}`)
+function captureWithText(device: Device, text: string, name: string): Promise<void> {
+  return captureWhenVisible(device, device.page.getByText(text), `quiz/${name}`)
 }
 
 test('start, result, share image and review', async ({ device, page, server }) => {
@@ -59,8 +59,8 @@ test('a void question with maximum-length text', async ({ device, page, server }
   const quiz = await fetchQuiz(server)
   Object.assign(quiz.questions[0]!, {
     isVoid: true,
-    text: `${LONG_TEXT.slice(0, 139)}?`,
-    options: [1, 2, 3, 4].map((number) => `${LONG_TEXT.slice(0, 59)}${number}`),
+    text: `${createLongText(139)}?`,
+    options: [1, 2, 3, 4].map((number) => `${createLongText(59)}${number}`),
   })
   await page.route(server.url + QUIZ_ROUTE, (route) => route.fulfill({ json: quiz }))
   await playPastQuizzes(device, server, [8])
@@ -99,10 +99,12 @@ test('before today’s quiz arrives and after it closes', async ({ device, page,
   await captureWithText(device, 'It arrives with the brief', 'upcoming')
 })
 
-test('loading, error and not found', async ({ device, server }) => {
-  await server.addFault({ pathPrefix: '/editions', delayMs: 8_000, statusCode: 503 })
+test('loading, error and not found', async ({ device, page, server }) => {
+  await server.addFault({ pathPrefix: '/editions', statusCode: 503 })
+  const releaseRequests = await holdRequests(page, `${server.url}/editions/latest`)
   await device.launch('/quiz')
   await captureWithText(device, 'Daily quiz', 'loading')
+  releaseRequests()
   await captureWithText(device, 'Try again', 'error')
   await device.launch('/quizzes/unknown')
   await captureWithText(device, 'No quiz here', 'not-found')

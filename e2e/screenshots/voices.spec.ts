@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen'
 import { captureWhenVisible } from '../support/captureWhenVisible'
 import { test } from '../support/fixtures'
+import { holdRequests } from '../support/holdRequests'
 import { createLongText } from '../support/longText'
 import { fetchVoicesWeek, LAST_WEEK, overrideVoicesWeek, THIS_WEEK } from '../support/voices'
 
@@ -49,9 +50,11 @@ test('voices with pieces missing', async ({ device, page, server }) => {
 })
 
 test('voices while loading and after a failure', async ({ device, page, server }) => {
-  await server.addFault({ pathPrefix: '/voices', delayMs: 9_000, statusCode: 503 })
+  await server.addFault({ pathPrefix: '/voices', statusCode: 503 })
+  const releaseRequests = await holdRequests(page, `${server.url}/**`)
   await device.launch('/voices')
   await captureWhenVisible(device, page.getByRole('progressbar'), 'voices/loading')
+  releaseRequests()
   await captureWhenVisible(device, page.getByText('Try again'), 'voices/error')
 })
 
@@ -64,9 +67,11 @@ test('reader', async ({ device, page, server }) => {
 })
 
 test('reader without its piece', async ({ device, page, server }) => {
-  await server.addFault({ pathPrefix: '/voices', delayMs: 9_000, statusCode: 503 })
+  await server.addFault({ pathPrefix: '/voices', statusCode: 503 })
+  const releaseRequests = await holdRequests(page, `${server.url}/**`)
   await device.launch('/voices/unknown')
   await captureWhenVisible(device, page.getByRole('progressbar'), 'voices/reader-loading')
+  releaseRequests()
   await captureWhenVisible(device, page.getByText('Try again'), 'voices/reader-error')
   await server.clearFaults()
   await page.getByRole('button', { name: 'Try again' }).click()

@@ -3,14 +3,12 @@ import { randomUUID } from 'node:crypto'
 import { expect, type Locator, type Page } from '@playwright/test'
 
 import type { Device } from './Device'
-import { type DevServer, TODAY } from './DevServer'
+import type { DevServer } from './DevServer'
 
 export const SAMPLE_LEAGUE_CODE = 'K7MQ4X'
 export const FULL_LEAGUE_CODE = 'FULL23'
 
-const OPTION_COUNT = 4
-
-type ApiUser = Pick<Device, 'sendRequest'>
+export type ApiUser = Pick<Device, 'sendRequest'>
 
 /** A user without a browser. */
 export function createApiUser(server: DevServer, nickname: string): ApiUser {
@@ -26,15 +24,6 @@ export async function createLeague(name: string, owner: ApiUser, members: ApiUse
     await member.sendRequest('POST', '/leagues/join', { code: league.code })
   }
   return league
-}
-
-export async function submitScore(user: ApiUser, score: number, durationMs: number): Promise<void> {
-  const { quizId } = await user.sendRequest('GET', `/editions/${TODAY}`)
-  const { questions } = await user.sendRequest('GET', `/quizzes/${quizId}`)
-  const answers = questions.map(({ correctIndex }: { correctIndex: number }, index: number) =>
-    index < score ? correctIndex : (correctIndex + 1) % OPTION_COUNT,
-  )
-  await user.sendRequest('POST', '/attempts', { id: randomUUID(), quizId, answers, durationMs })
 }
 
 export function getLiveLabel(page: Page): Locator {
@@ -68,8 +57,4 @@ export async function selectLeagueOption(page: Page, name: string): Promise<void
   await page.getByRole('button', { name: 'League options' }).click()
   await menu.getByRole('button', { name }).click()
   await expect(menu).toBeHidden()
-}
-
-export async function waitForStoredRanking(page: Page): Promise<void> {
-  await page.waitForFunction(() => localStorage.getItem('firstchai.queries')?.includes('"ranking"'))
 }

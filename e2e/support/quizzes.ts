@@ -4,33 +4,51 @@ import { expect, type Page } from '@playwright/test'
 
 import type { Device } from './Device'
 import { type DevServer, NOW, TODAY } from './DevServer'
+import type { ApiUser } from './leagues'
 import type { Schemas } from '../../app/src/api/types'
 
-type Question = Schemas['QuestionResponse']
+type Quiz = Schemas['QuizResponse']
 
 export const QUIZ_ROUTE = `/quizzes/quiz-${TODAY}`
 
-export function fetchQuiz(server: DevServer, date = TODAY): Promise<Schemas['QuizResponse']> {
-  return server.sendRequest('GET', `/quizzes/quiz-${date}`)
+/** Question indices. With a score of 4, only the third answer is wrong. */
+const WRONG_ANSWER_ORDER = [2, 4, 0, 3, 1]
+
+export function fetchQuiz(client: ApiUser | DevServer, date = TODAY): Promise<Quiz> {
+  return client.sendRequest('GET', `/quizzes/quiz-${date}`)
 }
 
-/** Only the third answer is wrong, so a whole quiz scores 4. */
-function chooseAnswer({ correctIndex, options }: Question, questionIndex: number): number {
-  return questionIndex === 2 ? (correctIndex + 1) % options.length : correctIndex
+function chooseAnswers({ questions }: Quiz, score: number): number[] {
+  const wrongIndices = WRONG_ANSWER_ORDER.slice(0, questions.length - score)
+  return questions.map(({ correctIndex, options }, index) =>
+    wrongIndices.includes(index) ? (correctIndex + 1) % options.length : correctIndex,
+  )
 }
 
-/** Answers the questions at `questionIndices` on the screen. */
+/** Answers the questions at `questionIndices` on the screen. A whole quiz scores 4. */
 export async function answerQuestions(
   page: Page,
-  { questions }: Schemas['QuizResponse'],
+  quiz: Quiz,
   questionIndices = [0, 1, 2, 3, 4],
 ): Promise<void> {
+  const answers = chooseAnswers(quiz, 4)
   for (const index of questionIndices) {
-    const question = questions[index]!
     await expect(page.getByRole('heading', { name: `Question ${index + 1} of 5` })).toBeVisible()
-    const name = question.options[chooseAnswer(question, index)]
+    const name = quiz.questions[index]!.options[answers[index]!]
     await page.getByRole('button', { name, exact: true }).click()
   }
+}
+
+export async function submitScore(
+  user: ApiUser,
+  score: number,
+  durationMs: number,
+  date = TODAY,
+): Promise<void> {
+  const quiz = await fetchQuiz(user, date)
+  const answers = chooseAnswers(quiz, score)
+  const attempt = { id: randomUUID(), quizId: quiz.id, answers, durationMs }
+  await user.sendRequest('POST', '/attempts', attempt)
 }
 
 /** Submits a counted attempt on each of `days` in January 2027, then restores the clock. */
@@ -41,14 +59,8 @@ export async function playPastQuizzes(
 ): Promise<void> {
   for (const day of days) {
     const date = `2027-01-0${day}`
-    const quiz = await fetchQuiz(server, date)
     await server.setClock(`${date}T09:00:00+05:30`)
-    await device.sendRequest('POST', '/attempts', {
-      id: randomUUID(),
-      quizId: quiz.id,
-      answers: quiz.questions.map(chooseAnswer),
-      durationMs: 41_000,
-    })
+    await submitScore(device, 4, 41_000, date)
   }
   await server.setClock(NOW)
 }
