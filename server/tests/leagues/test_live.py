@@ -59,6 +59,12 @@ def test_counted_attempt_signals_a_change(client, session, owner, member, subscr
         assert socket.receive_json() == CHANGED
 
 
+def test_idle_socket_receives_heartbeats(owner, subscribe_on_new_worker, monkeypatch):
+    monkeypatch.setattr(live, "HEARTBEAT_INTERVAL_SECONDS", 0.01)
+    with subscribe_on_new_worker(owner) as socket:
+        assert socket.receive_json() == {"type": "heartbeat"}
+
+
 def test_join_signals_a_change(client, owner, league, subscribe_on_new_worker):
     with subscribe_on_new_worker(owner) as socket:
         create_member(client, league)

@@ -57,7 +57,7 @@ test('reports stale data after every reconnection', () => {
   expect(listeners.onStale).toHaveBeenCalledTimes(2)
 })
 
-test.each(['<html>', 'null', '{"type":"future"}'])('ignores the frame %s', (data) => {
+test.each(['<html>', 'null', '{"type":"heartbeat"}'])('the frame %s causes no refetch', (data) => {
   sockets[0].onmessage({ data })
 
   expect(listeners.onStale).not.toHaveBeenCalled()
@@ -115,9 +115,9 @@ describe('a ready connection', () => {
     expect(getReadyStates()).toEqual([WebSocket.CLOSED, WebSocket.CONNECTING])
   })
 
-  test('is kept while frames arrive', () => {
+  test('is kept while heartbeats arrive', () => {
     jest.advanceTimersByTime(29_000)
-    sockets[0].receiveFrame('changed')
+    sockets[0].receiveFrame('heartbeat')
     jest.advanceTimersByTime(29_000)
 
     expect(sockets).toHaveLength(1)

@@ -5,7 +5,7 @@ import { combineUnsubscribes } from '@/lib/runtime/combineUnsubscribes'
 import type { Unsubscribe } from '@/services/types'
 
 const READY_TIMEOUT_MS = 10_000
-// A mobile network can drop a connection without a close event, and scripts cannot see pings.
+// A mobile network can drop a connection without a close event. Heartbeats come every 20 s.
 const IDLE_TIMEOUT_MS = 30_000
 const INITIAL_RETRY_DELAY_MS = 1_000
 const MAX_RETRY_DELAY_MS = 30_000
@@ -52,11 +52,10 @@ function openConnection(
   socket.onopen = () => sendDeviceId().catch(() => socket.close())
   socket.onmessage = ({ data }) => {
     const frameType = parseFrameType(data)
-    if (frameType !== 'ready' && frameType !== 'changed') return
     clearTimeout(frameTimeout)
     frameTimeout = setTimeout(listeners.onIdle, IDLE_TIMEOUT_MS)
     if (frameType === 'ready') listeners.onReady()
-    else listeners.onChange()
+    if (frameType === 'changed') listeners.onChange()
   }
   socket.onclose = ({ code }) => {
     if (REFUSAL_CLOSE_CODES.includes(code)) listeners.onRefusal()

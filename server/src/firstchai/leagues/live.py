@@ -1,8 +1,9 @@
 """The WebSocket that tells a member when to fetch a league's ranking again.
 
 The client sends {"deviceId": "<uuid>"} as its first frame, which keeps that secret out of the URL.
-The server answers {"type": "ready"}, and then sends {"type": "changed"} after changes. It refuses
-with close code 4000 plus the HTTP status, and the API error code as the reason.
+The server answers {"type": "ready"}, and then sends {"type": "changed"} after changes. While idle
+it sends {"type": "heartbeat"}, because JavaScript cannot see protocol pings. It refuses with close
+code 4000 plus the HTTP status, and the API error code as the reason.
 """
 
 import asyncio
@@ -27,6 +28,7 @@ from firstchai.users.device import Device, InvalidDeviceIdError, parse_device_he
 from firstchai.users.service import find_user_id
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10.0
+HEARTBEAT_INTERVAL_SECONDS = 20.0
 APPLICATION_CLOSE_CODE_BASE = 4000
 
 
@@ -102,8 +104,13 @@ async def _forward_changes(websocket: WebSocket, subscription: Subscription) -> 
 
     async def send_changes() -> None:
         while True:
-            await subscription.wait_for_change()
-            await websocket.send_json({"type": "changed"})
+            try:
+                async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+                    await subscription.wait_for_change()
+            except TimeoutError:
+                await websocket.send_json({"type": "heartbeat"})
+            else:
+                await websocket.send_json({"type": "changed"})
 
     tasks = [asyncio.create_task(discard_frames()), asyncio.create_task(send_changes())]
     try:
