@@ -4,6 +4,7 @@ from decimal import Decimal
 import pytest
 
 from firstchai.editions.enums import EditionStatus, MarketIndex, SectionId
+from firstchai.quizzes.voiding import void_question
 from tests.clock import NOW, TODAY, YESTERDAY, wait_until
 from tests.factories.editions import (
     build_market_close,
@@ -134,6 +135,16 @@ def test_summary_revision_changes_with_a_correction(client, session):
     revision = client.get("/editions").json()[0]["revision"]
 
     create_correction(session, edition)
+
+    assert wait_until(lambda: client.get("/editions").json()[0]["revision"] != revision)
+
+
+def test_summary_revision_changes_with_a_voided_question(client, session):
+    quiz = create_quiz(session, create_edition(session))
+    revision = client.get("/editions").json()[0]["revision"]
+
+    void_question(session, question_id=quiz.questions[0].id, now=NOW)
+    session.commit()
 
     assert wait_until(lambda: client.get("/editions").json()[0]["revision"] != revision)
 

@@ -12,7 +12,7 @@ from firstchai.editions.models import Correction, Edition, MarketClose, Section,
 from firstchai.editions.schemas import EditionResponse, EditionSummaryResponse, MarketCloseResponse
 from firstchai.editions.service import IS_PUBLISHED, get_recent_closes
 from firstchai.public_urls import get_edition_page_url
-from firstchai.quizzes.models import Quiz
+from firstchai.quizzes.models import Question, Quiz
 from firstchai.settings import Settings
 
 
@@ -46,10 +46,12 @@ def list_edition_summaries(
     """Return the newest published editions from first_date to last_date, newest first."""
     correction_count = select(func.count()).where(Correction.edition_id == Edition.id)
     review_count = select(func.count(Section.reviewed_at)).where(Section.edition_id == Edition.id)
+    void_count = select(func.count()).where(Question.quiz_id == Quiz.id, Question.is_void)
     revision = func.concat_ws(
         ":",
         correction_count.scalar_subquery(),
         review_count.scalar_subquery(),
+        void_count.scalar_subquery(),
         AudioEpisode.id,
         Quiz.id,
     )

@@ -90,4 +90,4 @@ class EditionSummaryResponse(Schema):
     """The sharpest story's headline."""
     quiz_id: str | None
     revision: str
-    """Changes when a correction, review, episode or quiz is added to the edition."""
+    """Changes with each correction, review, episode, quiz or voided question."""
