@@ -21,8 +21,6 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
-      // The app uses only the theming that this package re-exports, which loads much faster alone.
-      '^@gluestack-ui/themed$': '@gluestack-style/react',
     },
     transformIgnorePatterns: [
       `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

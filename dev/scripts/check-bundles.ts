@@ -3,9 +3,9 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 
-import { EMBEDDED_FONTS } from '../../app/app.config'
 import { exitWithError } from './environment'
 import { spawnExpo, waitForSuccess } from './processes'
+import { EMBEDDED_FONTS } from '../../app/app.config'
 
 const MAX_EXPORT_BYTES = 8_300_000
 const DEV_SOURCE_PATTERN = /^(\.\.)?\/?(dev|e2e|app\/test)\//

@@ -654,7 +654,8 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('english', headline || ' ' || summary || ' ' || takeaway) || to_tsvector('simple', headline || ' ' || summary || ' ' || takeaway)",
+                "to_tsvector('english', headline || ' ' || summary || ' ' || takeaway)"
+                " || to_tsvector('simple', headline || ' ' || summary || ' ' || takeaway)",
                 persisted=True,
             ),
             nullable=False,
