@@ -10,7 +10,10 @@ from firstchai.database.changes import Topic, notify_change
 from firstchai.leagues.models import Membership
 from firstchai.quizzes.models import Attempt
 
-NOTIFY_QUERY = select(func.pg_notify(Topic.LEAGUE.value, cast(Membership.league_id, Text)))
+# pg_notify returns void, which must be cast before another statement can aggregate it.
+NOTIFY_QUERY = select(
+    cast(func.pg_notify(Topic.LEAGUE.value, cast(Membership.league_id, Text)), Text)
+)
 NOTIFY_USER_LEAGUES_QUERY = NOTIFY_QUERY.where(Membership.user_id == bindparam("user_id"))
 
 

@@ -28,6 +28,8 @@ class RankingLoader:
 
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
+        # A ranking is one statement, so it skips the round trips of BEGIN and COMMIT.
+        self._autocommit_engine = runtime.engine.execution_options(isolation_level="AUTOCOMMIT")
         self._waiting_batches: dict[UUID, _Batch] = {}
         self._locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
 
@@ -52,9 +54,9 @@ class RankingLoader:
 
     def _render_rankings(self, league_id: UUID, devices: set[Device]) -> dict[Device, str]:
         now, settings = self._runtime.clock.get_now(), self._runtime.settings
-        with self._runtime.begin_transaction() as session:
+        with self._autocommit_engine.connect() as connection:
             return render_rankings(
-                session, league_id=league_id, devices=devices, now=now, settings=settings
+                connection, league_id=league_id, devices=devices, now=now, settings=settings
             )
 
     def _check_device(self, device: Device) -> None:

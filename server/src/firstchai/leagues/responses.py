@@ -5,7 +5,18 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, LargeBinary, Row, any_, bindparam, cast, func, select, true
+from sqlalchemy import (
+    ARRAY,
+    Connection,
+    LargeBinary,
+    Row,
+    any_,
+    bindparam,
+    cast,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.orm import Session
 
 from firstchai.clock import get_ist_date, get_week_start
@@ -72,7 +83,12 @@ def build_league_response(
 
 
 def render_rankings(
-    session: Session, *, league_id: UUID, devices: set[Device], now: datetime, settings: Settings
+    connection: Connection,
+    *,
+    league_id: UUID,
+    devices: set[Device],
+    now: datetime,
+    settings: Settings,
 ) -> dict[Device, str]:
     """Serialise a RankingResponse for each of devices that belongs to a member.
 
@@ -85,7 +101,7 @@ def render_rankings(
         "today": today,
         "first_date": get_week_start(today),
     }
-    row = session.connection().execute(RANKING_QUERY, parameters).first()
+    row = connection.execute(RANKING_QUERY, parameters).first()
     if row is None:
         return {}
     league_json = _convert_league_row(row, settings).model_dump_json()

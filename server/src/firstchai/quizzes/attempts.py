@@ -3,12 +3,13 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import true
+from sqlalchemy import Boolean, bindparam, func, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from firstchai.clock import combine_ist, get_ist_date
-from firstchai.leagues.notifications import notify_user_leagues
+from firstchai.leagues.models import Membership
+from firstchai.leagues.notifications import NOTIFY_QUERY
 from firstchai.quizzes.models import ATTEMPT_DEADLINE, Attempt, Badge, BadgeType, Quiz
 from firstchai.quizzes.progress import (
     PROGRESS_QUERY,
@@ -25,13 +26,17 @@ MIN_DURATION_MS = 2_000
 MAX_DURATION_MS = 3_600_000
 
 # Each round trip is a large part of an attempt's cost, so one query reads the answer key (a row
-# per question) together with the user's progress (repeated in each row).
+# per question) together with the user's progress (repeated in each row), and the insert also
+# notifies the user's leagues.
 PROGRESS = PROGRESS_QUERY.subquery()
 SCORING_QUERY = ANSWER_KEY_QUERY.add_columns(PROGRESS).outerjoin_from(Quiz, PROGRESS, true())
+NOTIFY_LEAGUES_QUERY = NOTIFY_QUERY.where(
+    Membership.user_id == bindparam("member_id"), bindparam("changes_rankings", type_=Boolean)
+)
 INSERT_ATTEMPT_STATEMENT = (
     insert(Attempt)
     .on_conflict_do_nothing(index_elements=[Attempt.user_id, Attempt.id])
-    .returning(Attempt.id)
+    .returning(Attempt.id, func.array(NOTIFY_LEAGUES_QUERY.scalar_subquery()))
 )
 INSERT_BADGE_STATEMENT = insert(Badge)
 
@@ -73,6 +78,8 @@ def submit_attempt(
             "current_streak": progress.current_streak,
             "best_streak": progress.best_streak,
             "new_badges": [badge.value for badge in new_badges],
+            "member_id": user_id,
+            "changes_rankings": counted,
         },
     )
     if inserted_id is None:
@@ -81,8 +88,6 @@ def submit_attempt(
     if new_badges:
         badges = [{"user_id": user_id, "type": badge, "earned_at": now} for badge in new_badges]
         connection.execute(INSERT_BADGE_STATEMENT, badges)
-    if counted:
-        notify_user_leagues(session, user_id=user_id)
     return AttemptResponse(
         id=submission.id,
         score=score,
