@@ -53,6 +53,12 @@ def settings(database_url, tmp_path, monkeypatch):
     )
 
 
+@pytest.fixture(autouse=True)
+def skip_logging_configuration(monkeypatch):
+    """A command would otherwise leave later tests logging to its runner's closed stream."""
+    monkeypatch.setattr("firstchai.cli.context.configure_logging", lambda: None)
+
+
 @pytest.fixture
 def clock():
     return FrozenClock()

@@ -12,7 +12,6 @@ from firstchai_dev.databases import create_temporary_database
 def run_command(production_environment, settings, tmp_path, monkeypatch):
     """Runs where there is no .env file."""
     monkeypatch.chdir(tmp_path)
-    monkeypatch.setattr("firstchai.cli.context.configure_logging", lambda: None)
 
     def invoke_cli(command, **variables):
         result = CliRunner().invoke(cli, command, env=production_environment | variables)

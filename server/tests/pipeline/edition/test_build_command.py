@@ -14,10 +14,7 @@ pytestmark = pytest.mark.usefixtures("news", "exchanges", "language_model")
 
 
 @pytest.fixture
-def run_build_command(runtime, monkeypatch):
-    # The real configuration would leave later tests logging to this runner's closed stream.
-    monkeypatch.setattr("firstchai.cli.context.configure_logging", lambda: None)
-
+def run_build_command(runtime):
     def run_command(*options):
         return CliRunner().invoke(cli, ["editions", "build", *options], obj=lambda: runtime)
 
