@@ -80,6 +80,8 @@ export function useListScroll({ cardIds, initialCardId, onScrollToCard }: Option
       scrollToPendingCard()
     },
     handleScroll({ nativeEvent }) {
+      // A late event from a list that has left the screen has no size, and would read as its end.
+      if (nativeEvent.layoutMeasurement.height === 0) return
       const visibleHeight = headerHeightRef.current - nativeEvent.contentOffset.y
       // Offsets are rounded to device pixels, so less than one point counts as hidden.
       const isHidden = visibleHeight < 1
