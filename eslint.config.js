@@ -24,6 +24,12 @@ module.exports = defineConfig([
     },
   },
   {
+    // tsc does not check the browser tests.
+    files: ['e2e/**/*.ts'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+    rules: { 'no-undef': 'error' },
+  },
+  {
     files: ['app/index.ts', 'app/src/**'],
     ignores: ['**/*.test.*'],
     rules: {

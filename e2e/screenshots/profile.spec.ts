@@ -1,6 +1,6 @@
 import { captureScreen } from '../support/captureScreen'
 import { captureWhenVisible } from '../support/captureWhenVisible'
-import { test } from '../support/fixtures'
+import { expect, test } from '../support/fixtures'
 import { holdRequests } from '../support/holdRequests'
 import { playPastQuizzes } from '../support/quizzes'
 
