@@ -46,8 +46,8 @@ async function startDevelopment(): Promise<void> {
       EXPO_PUBLIC_CLOCK_OFFSET_MS: String(getClockOffsetMs()),
     }),
   )
-  console.log(`  Browser preview   http://localhost:${PREVIEW_PORT}`)
-  console.log(`  Metro for phones  http://${lanAddress}:${METRO_PORT}\n`)
+  console.log(`Browser preview   http://localhost:${PREVIEW_PORT}`)
+  console.log(`Metro for phones  http://${lanAddress}:${METRO_PORT}\n`)
 }
 
 loadEnvironmentFile()

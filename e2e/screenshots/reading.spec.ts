@@ -12,7 +12,7 @@ import { tapNotification } from '../support/push'
 const CORRECTION = {
   id: '1',
   storyId: null,
-  note: 'We first said foreign investors bought ₹3,240 crore. The figure is ₹2,340 crore.',
+  note: 'We first said the typo cost ₹37 crore. It cost ₹73 crore.',
   createdAt: '2027-01-08T03:12:00Z',
 }
 

@@ -23,7 +23,7 @@ export function MonthEditions({ archive }: { archive: ArchiveMonth }): ReactElem
 
   if (editions.length > 0) {
     return (
-      <TileGrid>
+      <TileGrid titles={editions.map((edition) => edition.headline)}>
         {editions.map((edition) => (
           <EditionTile
             key={edition.id}

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { strings } from '@/i18n'
 import { useCopyText } from '@/lib/clipboard/useCopyText'
+import { MAX_MEMBER_COUNT } from '@/lib/leagues/rules'
 import { shareInvite } from '@/lib/leagues/shareInvite'
 import type { League } from '@/lib/leagues/types'
 import { useServices } from '@/lib/runtime/useRuntime'
@@ -15,8 +16,9 @@ import { sizes, spacing } from '@/theme'
 
 export function InviteCard({ league }: { league: League }): ReactElement {
   const { sharing } = useServices()
-  const { label, spokenCode, copy, copied, share, soloPrompt } = strings.leagues.invite
+  const { label, spokenCode, copy, copied, share, soloPrompt, fullNotice } = strings.leagues.invite
   const copyText = useCopyText(copied)
+  const isFull = league.memberCount >= MAX_MEMBER_COUNT
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.wrappingRow]}>
@@ -35,13 +37,18 @@ export function InviteCard({ league }: { league: League }): ReactElement {
             label={copy}
             onPress={() => copyText(league.code)}
           />
-          <Button label={share} onPress={() => shareInvite(sharing, league)} style={styles.share} />
+          <Button
+            label={share}
+            isDisabled={isFull}
+            onPress={() => shareInvite(sharing, league)}
+            style={styles.share}
+          />
         </View>
       </View>
-      {league.memberCount === 1 && (
+      {(league.memberCount === 1 || isFull) && (
         <>
           <Divider />
-          <Text color="textSecondary">{soloPrompt}</Text>
+          <Text color="textSecondary">{isFull ? fullNotice : soloPrompt}</Text>
         </>
       )}
     </Card>

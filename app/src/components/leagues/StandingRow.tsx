@@ -104,9 +104,13 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   content: { flex: 1, minHeight: 56, paddingVertical: spacing.sm },
   fill: { flex: 1 },
-  rank: { minWidth: 34, marginRight: -spacing.xs },
+  rank: { minWidth: 34, marginVertical: spacing.xs, marginRight: -spacing.xs },
   largeRank: { minWidth: 40 },
   result: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   reversed: { flexDirection: 'row-reverse' },
-  playButton: { minHeight: sizes.touchTarget, marginRight: -spacing.xs },
+  playButton: {
+    minHeight: sizes.touchTarget,
+    marginVertical: spacing.xs,
+    marginRight: -spacing.xs,
+  },
 })

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   inner: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.inner },
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { width: '36%' },
-  sparkline: { width: '21%' },
+  name: { width: '38%' },
+  sparkline: { width: '19%' },
   figures: { flex: 1, alignItems: 'flex-end' },
 })

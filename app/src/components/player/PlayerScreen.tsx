@@ -16,7 +16,7 @@ export function PlayerScreen(): ReactElement {
   const episode = usePlayerStore((state) => state.episode)
   return (
     <Screen hasGlow>
-      <NavigationHeader title={strings.player.title} backIcon="chevron-down">
+      <NavigationHeader title={episode ? strings.player.title : undefined} backIcon="chevron-down">
         {episode && <DownloadToggle episode={episode} />}
       </NavigationHeader>
       {episode ? (

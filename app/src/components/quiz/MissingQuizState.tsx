@@ -31,9 +31,9 @@ export function MissingQuizState({ query }: { query: UseQueryResult }): ReactEle
   if (!hasErrorCode(query.error, 'QUIZ_NOT_FOUND')) {
     return <ErrorState error={query.error} onRetry={query.refetch} />
   }
-  const { title, action } = strings.quiz.missing
+  const { title, message, action } = strings.quiz.missing
   return (
-    <EmptyState icon="flash-off-outline" title={title} message={query.error.message}>
+    <EmptyState icon="flash-off-outline" title={title} message={message}>
       <Button label={action} onPress={() => goToTab('/quiz')} />
     </EmptyState>
   )

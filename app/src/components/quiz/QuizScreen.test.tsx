@@ -250,5 +250,5 @@ test('an unknown quiz shows the server’s message', async () => {
 
   await renderLoadedApp(runtime, '/quizzes/unknown')
 
-  expect(screen.getByText(message)).toBeOnTheScreen()
+  expect(screen.getByText('We didn’t publish one that day.')).toBeOnTheScreen()
 })

@@ -4,9 +4,15 @@ import { StyleSheet, View } from 'react-native'
 import { useIsNarrow } from '@/lib/layout/useIsNarrow'
 import { spacing } from '@/theme'
 
-/** Two columns, or one when narrow. Tiles with flexGrow: 1 share their row's height. */
-export function TileGrid({ children }: { children: ReactNode }): ReactElement {
-  const width = useIsNarrow() ? '100%' : '50%'
+// A word this long would break in the middle in a half-width tile.
+const LONG_WORD_PATTERN = /[^\s-]{16,}/
+
+type Props = { titles?: string[]; children: ReactNode }
+
+/** Two columns, or one when the titles would not fit. Tiles with flexGrow: 1 share a row's height. */
+export function TileGrid({ titles = [], children }: Props): ReactElement {
+  const hasLongWord = titles.some((title) => LONG_WORD_PATTERN.test(title))
+  const width = useIsNarrow() || hasLongWord ? '100%' : '50%'
   return (
     <View style={styles.grid}>
       {Children.map(Children.toArray(children), (tile) => (

@@ -45,7 +45,7 @@ export function WeekPieces({ week, isStale, onRefresh }: Props): ReactElement {
       {missingStatus === 'skipped' && week.nextWeek === null && (
         <Banner icon="time-outline" message={currentWeekPending} />
       )}
-      <TileGrid>
+      <TileGrid titles={week.pieces.map((piece) => piece.title)}>
         {LONG_READ_CATEGORIES.map((category) => {
           const piece = week.pieces.find((candidate) => candidate.category === category)
           if (piece) return <PieceCard key={category} piece={piece} isTile />

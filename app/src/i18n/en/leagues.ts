@@ -68,6 +68,7 @@ export const leagues = {
     copy: 'Copy code',
     copied: 'Code copied',
     share: 'Invite',
+    fullNotice: 'This league is full. The code works again when someone leaves.',
     soloPrompt: 'It’s just you so far. Share this code to bring in your first rival.',
     message: (name: string, code: string, url: string): string =>
       `Join “${name}”, my daily news quiz league on First Chai.\n\nCode: ${code}\n${url}`,

@@ -34,7 +34,11 @@ export const quiz = {
   },
   offline: (deadline: string): string =>
     `You’re offline. Play now, and reconnect before ${deadline}\u00a0IST to make it count.`,
-  missing: { title: 'No quiz here', action: 'Go to today’s quiz' },
+  missing: {
+    title: 'No quiz here',
+    message: 'We didn’t publish one that day.',
+    action: 'Go to today’s quiz',
+  },
   practice: {
     label: 'Practice',
     title: 'This one’s for practice',
