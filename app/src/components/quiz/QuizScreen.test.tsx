@@ -243,7 +243,7 @@ describe('practice', () => {
   })
 })
 
-test('an unknown quiz shows the server’s message', async () => {
+test('an unknown quiz shows the not-found state', async () => {
   const runtime = createQuizRuntime()
   const message = 'There is no quiz for that day'
   runtime.server.onGet('/quizzes/unknown').reply(404, { code: 'QUIZ_NOT_FOUND', message })
